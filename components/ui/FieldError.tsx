@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { Text } from './Text';
+
+export function FieldError({ message }: { message?: string | null }): ReactElement | null {
+  if (!message) return null;
+  return (
+    <Text role="alert" aria-live="polite" variant="detail" colour="bad">
+      {message}
+    </Text>
+  );
+}

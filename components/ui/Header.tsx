@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Logo } from './Logo';
+import { Text } from './Text';
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Shows a back arrow in place of the logo. */
+  onBack?: () => void;
+  right?: ReactNode;
+}
+
+export function Header({ title, subtitle, onBack, right }: HeaderProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="border-b border-raised bg-bar" style={{ paddingTop: insets.top }}>
+      <View className={`min-h-[60px] flex-row items-center pr-4 ${onBack ? 'pl-1' : 'pl-4'}`}>
+        {onBack ? (
+          <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+        ) : (
+          <Logo size={36} />
+        )}
+        <View className={`flex-1 py-1 pr-2 ${onBack ? '' : 'pl-2.5'}`}>
+          <Text role="heading" variant="title" numberOfLines={1}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {right}
+      </View>
+    </View>
+  );
+}
