@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Every error that the API answers with, as [HTTP status, words for a driver]. */
+/** Every way in which the phone or the server says no, as [HTTP status, words for a driver]. */
 const CATALOGUE = {
   malformed_request: [400, 'The request could not be read.'],
   wrong_credentials: [401, 'Wrong email or password.'],
@@ -13,6 +13,7 @@ const CATALOGUE = {
   too_many_attempts: [429, 'Too many attempts. Wait a few minutes, then try again.'],
   internal_error: [500, 'Something went wrong on the server. Try again soon.'],
   unavailable: [503, 'The server is not available. Try again soon.'],
+  not_saved: [507, 'This could not be saved on your phone. Free some space, then try again.'],
   id_reused: [409, 'Something else was already saved in this item’s place.'],
 
   unknown_run: [422, 'This run is not one of yours.'],

@@ -1,0 +1,29 @@
+import type { SyncState } from './model';
+
+export type LaneName = 'work' | 'photos' | 'messages' | 'pings';
+
+/** Something written on the phone first, and what has become of it. */
+export interface Queued<Payload> {
+  id: string;
+  payload: Payload;
+  syncState: SyncState;
+  rejectReason: string | null;
+  /** The driver has read the rejection. The item is kept, but no longer asks for attention. */
+  dismissed: boolean;
+}
+
+/** One line of the list behind the sync pill, and of the sign-out warning. */
+export interface UnsyncedItem {
+  id: string;
+  lane: LaneName;
+  title: string;
+  /** Where it belongs: a venue, a run or a contact. */
+  place: string;
+  at: string;
+  /** Null while it is still waiting. */
+  rejectReason: string | null;
+}
+
+export function needsAttention({ syncState, dismissed }: Queued<unknown>): boolean {
+  return syncState !== 'synced' && !dismissed;
+}
