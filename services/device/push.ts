@@ -1,0 +1,4 @@
+export interface PushGateway {
+  register(): Promise<string | null>;
+  onReceive(listener: () => void): () => void;
+}
