@@ -43,7 +43,9 @@ export async function openAccount(
   async function begin(profile: Profile): Promise<void> {
     const driverId = profile.id;
     const onTurnedAway = (reason: string): void =>
-      void turn.runExclusive(() => state.getState().driver === driver && end(driver, reason));
+      void turn.runExclusive(async () => {
+        if (state.getState().driver === driver) await end(driver, reason);
+      });
     const api = createDriverApi({ driverId, send, vault, onTurnedAway });
     const core = { ...phone, driverId, api, cache: cacheOf(driverId) };
     const driver: DriverServices = await openDriverServices(core, profile);

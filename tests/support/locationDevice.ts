@@ -1,0 +1,5 @@
+import type { LocationDevice } from '@/services/device/location';
+
+export function createTestLocation(): LocationDevice {
+  return {};
+}
