@@ -1,0 +1,6 @@
+import { Router } from 'express';
+import type { Dependencies, Feature } from '@/server/feature';
+
+export function historyFeature(_dependencies: Dependencies): Feature {
+  return { router: Router() };
+}

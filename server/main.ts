@@ -1,0 +1,19 @@
+import { pino } from 'pino';
+import { readSettings, SetupError } from './settings';
+import { startServer } from './start';
+
+try {
+  const settings = readSettings(process.env);
+  const logger = pino({ level: settings.logLevel });
+  const server = await startServer(settings, logger);
+  const signalled = new Promise((stop) => process.on('SIGTERM', stop).on('SIGINT', stop));
+  logger.info({ host: settings.host, port: server.port }, 'listening');
+
+  logger.info({ signal: await signalled }, 'stopping');
+  await server.close();
+  logger.info('stopped');
+} catch (error) {
+  if (!(error instanceof SetupError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

@@ -1,0 +1,62 @@
+-- A keg's trail is its events and corrections by applied_order. Their times can't give that
+-- order, since they come from the clocks of phones.
+CREATE SEQUENCE keg_trail_order;
+
+CREATE TABLE keg_events (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  applied_order bigint NOT NULL DEFAULT nextval('keg_trail_order'),
+  keg_id uuid NOT NULL REFERENCES kegs,
+  run_id uuid NOT NULL REFERENCES runs,
+  stop_id uuid REFERENCES stops,
+  driver_id uuid NOT NULL,
+  kind text NOT NULL CHECK (kind IN ('load', 'deliver', 'collect', 'unload')),
+  at timestamptz(3) NOT NULL,
+  lat double precision,
+  lng double precision,
+  -- The keg's own columns as they stood before, which is what Undo puts back.
+  from_state keg_state NOT NULL,
+  from_venue_id uuid REFERENCES venues,
+  from_move_id uuid,
+  from_move_at timestamptz(3),
+  from_move_driver_id uuid,
+  undone_at timestamptz(3)
+);
+CREATE INDEX ON keg_events (keg_id, run_id);
+CREATE INDEX ON keg_events (run_id);
+
+CREATE TABLE keg_corrections (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  applied_order bigint NOT NULL DEFAULT nextval('keg_trail_order'),
+  keg_id uuid NOT NULL REFERENCES kegs,
+  from_state keg_state NOT NULL,
+  from_venue_id uuid REFERENCES venues,
+  to_state keg_state NOT NULL,
+  to_venue_id uuid REFERENCES venues,
+  reason text NOT NULL CHECK (reason <> ''),
+  at timestamptz(3) NOT NULL DEFAULT now()
+);
+CREATE INDEX ON keg_corrections (keg_id);
+ALTER TABLE keg_corrections ENABLE ROW LEVEL SECURITY;
+
+-- Foreign keys ignore row rules, so a new row must show that the driver can see its parents.
+ALTER TABLE keg_events ENABLE ROW LEVEL SECURITY;
+CREATE POLICY own_events ON keg_events USING (
+  driver_id = (SELECT current_driver_id())
+  AND EXISTS (SELECT FROM runs WHERE runs.id = keg_events.run_id)
+);
+CREATE POLICY own_parents ON keg_events AS RESTRICTIVE FOR INSERT WITH CHECK (
+  EXISTS (SELECT FROM kegs WHERE kegs.id = keg_events.keg_id)
+  AND (stop_id IS NULL OR run_id = (SELECT run_id FROM stops WHERE stops.id = keg_events.stop_id))
+);
+CALL grant_to_drivers('SELECT, INSERT, UPDATE (undone_at) ON keg_events');
+CALL grant_to_drivers('USAGE ON SEQUENCE keg_trail_order');
+
+-- A driver leaves a keg at a venue of their own, or by Undo at the one that they took it from.
+CREATE POLICY known_venue ON kegs AS RESTRICTIVE FOR UPDATE USING (true) WITH CHECK (
+  current_venue_id IS NULL
+  OR EXISTS (SELECT FROM stops WHERE stops.venue_id = kegs.current_venue_id)
+  OR EXISTS (
+    SELECT FROM keg_events e
+    WHERE e.keg_id = kegs.id AND e.from_venue_id = kegs.current_venue_id AND e.undone_at IS NOT NULL
+  )
+);
