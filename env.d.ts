@@ -5,8 +5,3 @@ declare module '*.png' {
   const asset: number;
   export default asset;
 }
-
-declare module '*.wav' {
-  const asset: number;
-  export default asset;
-}

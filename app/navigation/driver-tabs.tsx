@@ -1,0 +1,57 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HistoryScreen } from '@/app/tabs/history';
+import { MessagesScreen } from '@/app/tabs/messages';
+import { ProfileScreen } from '@/app/tabs/profile';
+import { TodayScreen } from '@/app/tabs/today';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { useUnreadCount } from '@/hooks/useUnreadCount';
+import { palette } from '@/theme/palette';
+import type { TabRoutes } from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const icons: Record<keyof TabRoutes, IconName> = {
+  Today: 'today',
+  Messages: 'chatbubbles',
+  History: 'stats-chart',
+  Profile: 'person',
+};
+
+export function DriverTabs(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const unread = useUnreadCount();
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarAccessibilityLabel: route.name,
+        tabBarAllowFontScaling: false,
+        tabBarInactiveTintColor: palette.muted,
+        tabBarStyle: { height: 64 + insets.bottom, paddingTop: 4 },
+        tabBarLabelStyle: { fontSize: 13, lineHeight: 18 },
+        tabBarBadgeStyle: { color: palette.page },
+        tabBarIcon: ({ focused }) => (
+          <Icon name={icons[route.name]} size={24} colour={focused ? 'primary' : 'muted'} />
+        ),
+      })}
+    >
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={
+          unread > 0
+            ? {
+                tabBarBadge: unread > 99 ? '99+' : unread,
+                tabBarAccessibilityLabel: `Messages, ${unread} unread`,
+              }
+            : {}
+        }
+      />
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}

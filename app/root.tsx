@@ -1,0 +1,83 @@
+import '@/theme/global.css';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { SignInScreen } from '@/app/auth/sign-in';
+import { DriverStack } from '@/app/navigation/driver-stack';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { FailureScreen } from '@/components/FailureScreen';
+import { NativeViewsContext, type NativeViews } from '@/components/NativeViewsContext';
+import { AppServicesContext, useAppServices } from '@/contexts/AppServicesContext';
+import { DriverContext } from '@/contexts/DriverContext';
+import { launch, type Device } from '@/contexts/launch';
+import { fontFiles } from '@/theme/fonts';
+import { palette } from '@/theme/palette';
+
+/** Gives the root component for the phone, or the stand-in for one, that an entry point hands in. */
+export function createApp({
+  device,
+  views,
+}: {
+  device: Device;
+  views: NativeViews;
+}): ComponentType {
+  void SplashScreen.preventAutoHideAsync();
+  const launching = launch(device);
+
+  return function Kegaroo() {
+    return (
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <StatusBar style="light" />
+            <NativeViewsContext value={views}>
+              <LaunchGate launching={launching} />
+            </NativeViewsContext>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
+}
+
+function LaunchGate({ launching }: { launching: ReturnType<typeof launch> }): ReactElement | null {
+  const state = useStore(launching);
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const ready = state.status !== 'opening' && (fontsLoaded || fontError !== null);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  if (state.status === 'failed') {
+    return (
+      <FailureScreen
+        title="Kegaroo can’t open its storage"
+        message="If Kegaroo is open in another window, close that one. If your phone is full, free some space. Your saved work has not been touched."
+        onRetry={state.retry}
+      />
+    );
+  }
+  return (
+    <AppServicesContext value={state.services}>
+      <ErrorBoundary>
+        <SignInGate />
+      </ErrorBoundary>
+    </AppServicesContext>
+  );
+}
+
+function SignInGate(): ReactElement {
+  const { driver } = useStore(useAppServices().account.state);
+  if (!driver) return <SignInScreen />;
+  return (
+    <DriverContext value={driver}>
+      <DriverStack />
+    </DriverContext>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function TrackingBanner(_: { runId: string }): ReactElement | null {
+  return null;
+}

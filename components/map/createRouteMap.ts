@@ -1,0 +1,5 @@
+import type { NativeViews } from '@/components/NativeViewsContext';
+
+export function createRouteMap(_mapboxToken: string | undefined): NativeViews['RouteMap'] {
+  return null;
+}

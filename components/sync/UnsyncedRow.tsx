@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { timeOfDay } from '@/components/format';
+import { Button } from '@/components/ui/Button';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { LaneName, UnsyncedItem } from '@/domain/unsynced';
+
+const icons: Record<LaneName, IconName> = {
+  work: 'clipboard',
+  photos: 'image',
+  messages: 'chatbubble',
+  pings: 'location',
+};
+
+interface UnsyncedRowProps {
+  item: UnsyncedItem;
+  onDismiss?: () => void;
+}
+
+export function UnsyncedRow({ item, onDismiss }: UnsyncedRowProps): ReactElement {
+  const rejected = item.rejectReason !== null;
+  return (
+    <View className="flex-row items-center gap-3 border-b border-raised py-2.5">
+      <Icon
+        name={rejected ? 'alert-circle' : icons[item.lane]}
+        colour={rejected ? 'bad' : 'waiting'}
+      />
+      <View accessible className="flex-1">
+        <Text variant="strong" numberOfLines={2}>
+          {item.title}
+        </Text>
+        <Text variant="caption" numberOfLines={2}>
+          {timeOfDay(item.at)} · {item.place}
+        </Text>
+        {rejected && (
+          <Text variant="detail" colour="bad">
+            {item.rejectReason}
+          </Text>
+        )}
+      </View>
+      {rejected && onDismiss && (
+        <Button
+          compact
+          variant="outline"
+          label="Dismiss"
+          aria-label={`Dismiss ${item.title}`}
+          onPress={onDismiss}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+/** The app in a browser: the real adapters where a browser can run them, stand-ins elsewhere. */
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { createApp } from '@/app/root';
+import { createPortableDevice } from '@/services/device/expo/portableDevice';
+import { installCanvasCamera } from './camera/canvasCamera';
+import { installQrDecoder } from './camera/qrDecoder';
+import type { PageSettings } from './pageSettings';
+import { mountPanel } from './panel/mountPanel';
+import { locationDevice } from './standIns/location';
+import { photoDevice } from './standIns/photoDevice';
+import { pushGateway } from './standIns/push';
+import { RouteMap } from './standIns/RouteMap';
+import { secrets } from './standIns/secrets';
+import { openSettings } from './standIns/settingsLink';
+
+const settings: PageSettings = window.kegarooSettings ?? {};
+const apiUrl = settings.apiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? window.location.origin;
+
+installQrDecoder();
+const camera = installCanvasCamera(settings.cameraScene);
+window.kegarooCamera = camera;
+if (settings.panel !== false) mountPanel({ apiUrl, camera });
+
+registerRootComponent(
+  createApp({
+    device: {
+      ...createPortableDevice(apiUrl),
+      secrets,
+      openSettings,
+      photos: photoDevice,
+      location: locationDevice,
+      push: pushGateway,
+    },
+    views: { RouteMap },
+  }),
+);

@@ -1,0 +1,3 @@
+import type { LocationDevice } from '@/services/device/location';
+
+export const locationDevice: LocationDevice = {};

@@ -1,0 +1,3 @@
+import type { PhotoDevice } from '@/services/device/photos';
+
+export const photoDevice: PhotoDevice = {};

@@ -1,0 +1,3 @@
+import type { PushGateway } from '@/services/device/push';
+
+export const pushGateway: PushGateway = { register: async () => null, onReceive: () => () => {} };

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useAppServices } from '@/contexts/AppServicesContext';
+import { useDriver } from '@/contexts/DriverContext';
+import type { UnsyncedItem } from '@/domain/unsynced';
+import { explain } from '@/services/api/errors';
+import { useBusy } from './useBusy';
+import { useLive } from './useLive';
+
+interface SyncSheetModel {
+  online: boolean;
+  waiting: UnsyncedItem[];
+  rejected: UnsyncedItem[];
+  retrying: boolean;
+  /** A retry has ended since the sheet was opened. */
+  retried: boolean;
+  error: string | null;
+  retry: () => void;
+  dismiss: (items: UnsyncedItem[]) => void;
+}
+
+export function useSyncSheet(): SyncSheetModel {
+  const { outbox } = useDriver();
+  const online = useLive(useAppServices().online);
+  const unsynced = useLive(outbox.unsynced);
+  const [retrying, run] = useBusy();
+  const [retried, setRetried] = useState(false);
+  const [error, setError] = useState<string | null>(null);
+  return {
+    online,
+    waiting: unsynced.filter((item) => item.rejectReason === null),
+    rejected: unsynced.filter((item) => item.rejectReason !== null),
+    retrying,
+    retried,
+    error,
+    retry: () => run(() => outbox.retryNow().then(() => setRetried(true))),
+    dismiss: (items) =>
+      void Promise.all(items.map((item) => outbox.dismiss(item)))
+        .then(() => null, explain)
+        .then(setError),
+  };
+}
