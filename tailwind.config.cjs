@@ -1,6 +1,6 @@
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: { relative: true, files: ['./{app,components,theme}/**/*.{ts,tsx}'] },
+  content: { relative: true, files: ['{app,components,theme}/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   // A weight is chosen by its family: font-regular, font-strong or font-heavy.

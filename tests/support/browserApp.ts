@@ -49,6 +49,8 @@ export function createSignal(page: Page, appUrl: string) {
   };
   return {
     async cut() {
+      // Chromium takes a page that came from no address for a public one, and asks first.
+      await context.grantPermissions(['local-network-access']);
       await context.route(`${appUrl}/**`, fromPhone);
       await context.setOffline(true);
     },
