@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+
+interface TorchButtonProps {
+  on: boolean;
+  onChange: (on: boolean) => void;
+  className?: string;
+}
+
+/** Sits over a camera's picture. */
+export function TorchButton({ on, onChange, className = '' }: TorchButtonProps): ReactElement {
+  return (
+    <Pressable
+      role="switch"
+      aria-label="Torch"
+      aria-checked={on}
+      onPress={() => onChange(!on)}
+      className={`h-14 w-14 items-center justify-center rounded-full active:opacity-60 ${on ? 'bg-waiting' : 'bg-scrim/60'} ${className}`}
+    >
+      <Icon
+        name={on ? 'flashlight' : 'flashlight-outline'}
+        size={24}
+        colour={on ? 'page' : 'ink'}
+      />
+    </Pressable>
+  );
+}
