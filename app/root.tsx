@@ -1,4 +1,5 @@
 import '@/theme/global.css';
+import { reloadAppAsync } from 'expo';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -14,7 +15,7 @@ import { FailureScreen } from '@/components/FailureScreen';
 import { NativeViewsContext, type NativeViews } from '@/components/NativeViewsContext';
 import { AppServicesContext, useAppServices } from '@/contexts/AppServicesContext';
 import { DriverContext } from '@/contexts/DriverContext';
-import { launch, type Device } from '@/contexts/launch';
+import { launch, type Device, type Launch } from '@/contexts/launch';
 import { fontFiles } from '@/theme/fonts';
 import { palette } from '@/theme/palette';
 
@@ -45,26 +46,26 @@ export function createApp({
   };
 }
 
-function LaunchGate({ launching }: { launching: ReturnType<typeof launch> }): ReactElement | null {
-  const state = useStore(launching);
+function LaunchGate({ launching }: { launching: Launch }): ReactElement | null {
+  const services = useStore(launching);
   const [fontsLoaded, fontError] = useFonts(fontFiles);
-  const ready = state.status !== 'opening' && (fontsLoaded || fontError !== null);
+  const ready = services !== 'opening' && (fontsLoaded || fontError !== null);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
 
   if (!ready) return null;
-  if (state.status === 'failed') {
+  if (services === 'failed') {
     return (
       <FailureScreen
         title="Kegaroo can’t open its storage"
         message="If Kegaroo is open in another window, close that one. If your phone is full, free some space. Your saved work has not been touched."
-        onRetry={state.retry}
+        onRetry={() => void reloadAppAsync()}
       />
     );
   }
   return (
-    <AppServicesContext value={state.services}>
+    <AppServicesContext value={services}>
       <ErrorBoundary>
         <SignInGate />
       </ErrorBoundary>

@@ -5,24 +5,17 @@ import type { Readable } from '@/services/store';
 
 export type { Device };
 
-type LaunchState =
-  | { status: 'opening' }
-  | { status: 'open'; services: AppServices }
-  | { status: 'failed'; retry: () => void };
+export type Launch = Readable<AppServices | 'opening' | 'failed'>;
 
 /** Opens the services at once, outside React: a background location task mounts no screen. */
-export function launch(device: Device): Readable<LaunchState> {
-  const state = createStore<LaunchState>(() => ({ status: 'opening' }));
-  function open(): void {
-    state.setState({ status: 'opening' }, true);
-    openApp(device).then(
-      (services) => state.setState({ status: 'open', services }, true),
-      (error: unknown) => {
-        console.warn('Kegaroo could not open its storage.', error);
-        state.setState({ status: 'failed', retry: open }, true);
-      },
-    );
-  }
-  open();
+export function launch(device: Device): Launch {
+  const state = createStore<AppServices | 'opening' | 'failed'>(() => 'opening');
+  openApp(device).then(
+    (services) => state.setState(services, true),
+    (error: unknown) => {
+      console.warn('Kegaroo could not open its storage.', error);
+      state.setState('failed', true);
+    },
+  );
   return state;
 }

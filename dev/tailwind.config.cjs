@@ -1,7 +1,5 @@
-const config = require('../tailwind.config.cjs');
-
 // Tailwind takes its config from the working directory, which may be this one.
 module.exports = {
-  ...config,
-  content: { relative: true, files: config.content.files.map((files) => `../${files}`) },
+  ...require('../tailwind.config.cjs'),
+  content: { relative: true, files: ['../{app,components,theme}/**/*.{ts,tsx}'] },
 };
