@@ -59,7 +59,8 @@ export async function openLink(serverUrl: string) {
 
     if (fault === 'dawdle') await sleep(HELD_MS);
     if (fault === 'lose-answer') return response.destroy();
-    response.writeHead(answer.status, answer.headers).end(answer.body);
+    // A kept connection would outlive a killed phone here, since every phone shares Node's agent.
+    response.writeHead(answer.status, { ...answer.headers, connection: 'close' }).end(answer.body);
   }
 
   const proxy = createServer((request, response) => {
