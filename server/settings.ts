@@ -32,6 +32,7 @@ const databaseSchema = z.object({
 });
 
 const SECRET_ADVICE = 'must be at least 32 random characters; `openssl rand -hex 32` makes some';
+const PROXY_ADVICE = 'must be the number of proxies in front of the server, or their addresses';
 
 const environmentSchema = databaseSchema.extend({
   DATABASE_POOL_SIZE: wholeNumber(1, 1000).default(10),
@@ -43,14 +44,8 @@ const environmentSchema = databaseSchema.extend({
   VALHALLA_URL: webAddress('http://valhalla.internal:8002').optional(),
   TRUST_PROXY: z
     .union(
-      [
-        wholeNumber(0, 10),
-        list.pipe(z.custom<string[]>((names) => (names as string[]).every(isProxy))),
-      ],
-      {
-        error:
-          'must be the number of proxies in front of the server, or their addresses or subnets',
-      },
+      [wholeNumber(0, 10), list.refine((names) => names.every(isProxy), PROXY_ADVICE)],
+      PROXY_ADVICE,
     )
     .default(PRIVATE_RANGES),
   CORS_ORIGINS: list.pipe(z.array(webAddress('https://app.dairy.example'))).default([]),
