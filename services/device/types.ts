@@ -13,6 +13,8 @@ export interface SqlConnection {
   query<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
 }
 
+export type DeviceSocket = Pick<WebSocket, 'send' | 'close' | 'onmessage' | 'onclose' | 'onerror'>;
+
 export interface SecretStore {
   read(key: string): Promise<string | null>;
   write(key: string, value: string): Promise<void>;
@@ -39,6 +41,7 @@ export interface Device {
   newId(): string;
   openDatabase(): Promise<SqlConnection>;
   openSettings(): Promise<void>;
+  openSocket(url: string): DeviceSocket;
   secrets: SecretStore;
   network: NetworkWatcher;
   activity: AppActivity;

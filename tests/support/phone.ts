@@ -4,6 +4,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sqlite from 'node-sqlite3-wasm';
+import { WebSocket } from 'ws';
 import type { Credentials } from '@/domain/auth';
 import { openApp, type AppServices } from '@/services/appServices';
 import type { Device, SqlConnection } from '@/services/device/types';
@@ -54,6 +55,7 @@ export async function createPhone(serverUrl: string, adapt = (device: Device) =>
       newId: randomUUID,
       openDatabase: async () => connection,
       openSettings: async () => undefined,
+      openSocket: (url) => new WebSocket(url) as never,
       secrets: {
         read: async (key) => keychain().get(key) ?? null,
         write: async (key, value) => void keychain().set(key, value),

@@ -16,6 +16,7 @@ export function createPortableDevice(apiUrl: string): Omit<Device, NativeOnly> {
     now: Date.now,
     newId: randomUUID,
     openDatabase,
+    openSocket: (url) => new WebSocket(url),
     network: createNetworkWatcher(apiUrl),
     activity,
     feedback: createScanFeedback(),
