@@ -1,5 +1,9 @@
 import { hashPassword } from '@/server/auth/passwords';
 import type { Queryable } from '@/server/db/pool';
+import { isUniqueViolation } from '@/server/db/transaction';
+import { findDriver, listDairies, storedEmail } from './directory';
+import { OperatorError } from './errors';
+import { byName } from './names';
 
 export interface NewDairy {
   name: string;
@@ -17,12 +21,19 @@ export interface NewDriver {
   vehicleRego?: string | null;
 }
 
-const storedForm = (email: string) => email.trim().toLowerCase();
+/** What is left out stays as it is, and null removes it. */
+export type DriverChanges = Partial<Pick<NewDriver, 'displayName' | 'avatarUrl' | 'vehicleRego'>>;
+
+const ifTaken = (message: string) => (error: unknown) => {
+  throw isUniqueViolation(error) ? new OperatorError(message) : error;
+};
 
 export async function addDairy(
   db: Queryable,
   { name, timeZone, contactName, contactAvatarUrl }: NewDairy,
 ): Promise<{ id: string; contactId: string }> {
+  const namesake = byName(await listDairies(db))(name);
+  if (namesake) throw new OperatorError(`There is already a dairy called ${namesake.name}.`);
   const { rows } = await db.query(
     `WITH dairy AS (INSERT INTO dairies (name, time_zone) VALUES ($1, $2) RETURNING id)
      INSERT INTO contacts (dairy_id, role, name, avatar_url) SELECT id, 'dairy', $3, $4 FROM dairy
@@ -36,28 +47,52 @@ export async function addDriver(
   db: Queryable,
   { dairyId, email, password, displayName, avatarUrl, vehicleRego }: NewDriver,
 ): Promise<{ id: string }> {
-  const { rows } = await db.query(
-    `WITH login AS (INSERT INTO logins (email, password_hash) VALUES ($1, $2) RETURNING id)
-     INSERT INTO drivers (auth_user_id, dairy_id, display_name, avatar_url, vehicle_rego)
-     SELECT id, $3, $4, $5, $6 FROM login RETURNING id`,
-    [storedForm(email), await hashPassword(password), dairyId, displayName, avatarUrl, vehicleRego],
-  );
+  const login = [storedEmail(email), await hashPassword(password)];
+  const { rows } = await db
+    .query(
+      `WITH login AS (INSERT INTO logins (email, password_hash) VALUES ($1, $2) RETURNING id)
+       INSERT INTO drivers (auth_user_id, dairy_id, display_name, avatar_url, vehicle_rego)
+       SELECT id, $3, $4, $5, $6 FROM login RETURNING id`,
+      [...login, dairyId, displayName, avatarUrl, vehicleRego],
+    )
+    .catch(ifTaken(`There is already a driver with the email ${storedEmail(email)}.`));
   return rows[0];
 }
 
-export async function deactivateDriver(db: Queryable, email: string): Promise<void> {
-  const { rowCount } = await db.query(
-    'UPDATE drivers SET active = false FROM logins WHERE logins.id = auth_user_id AND email = $1',
-    [storedForm(email)],
+export async function updateDriver(
+  db: Queryable,
+  email: string,
+  changes: DriverChanges,
+): Promise<void> {
+  const { id } = await findDriver(db, email);
+  await db.query(
+    `UPDATE drivers SET
+       display_name = coalesce($2::jsonb ->> 'displayName', display_name),
+       avatar_url = CASE WHEN $2 ? 'avatarUrl' THEN $2 ->> 'avatarUrl' ELSE avatar_url END,
+       vehicle_rego = CASE WHEN $2 ? 'vehicleRego' THEN $2 ->> 'vehicleRego' ELSE vehicle_rego END
+     WHERE id = $1`,
+    [id, JSON.stringify(changes)],
   );
-  if (!rowCount) throw new Error(`No driver has the email ${email}.`);
+}
+
+async function setActive(db: Queryable, email: string, active: boolean): Promise<void> {
+  const { id } = await findDriver(db, email);
+  await db.query('UPDATE drivers SET active = $2 WHERE id = $1', [id, active]);
+}
+
+export function deactivateDriver(db: Queryable, email: string): Promise<void> {
+  return setActive(db, email, false);
+}
+
+export function reactivateDriver(db: Queryable, email: string): Promise<void> {
+  return setActive(db, email, true);
 }
 
 /** Also signs the driver out on every phone. */
 export async function resetPassword(db: Queryable, email: string, password: string): Promise<void> {
-  const { rowCount } = await db.query('UPDATE logins SET password_hash = $2 WHERE email = $1', [
-    storedForm(email),
+  const driver = await findDriver(db, email);
+  await db.query('UPDATE logins SET password_hash = $2 WHERE email = $1', [
+    driver.email,
     await hashPassword(password),
   ]);
-  if (!rowCount) throw new Error(`No driver has the email ${email}.`);
 }
