@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { countOf, longDate } from '@/components/format';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { StatTile } from '@/components/ui/StatTile';
+import { Text } from '@/components/ui/Text';
+import { isUnderWay } from '@/domain/work/runRules';
+import { isOverdue } from '@/domain/work/stopRules';
+import { localDate } from '@/domain/work/today';
+import type { RunView } from '@/domain/work/view';
+import { progressOf, RunProgress } from './RunProgress';
+import { runLooks, RunStatusPill } from './StatusPills';
+import { WarningLine } from './WarningLine';
+
+interface RunCardProps {
+  run: RunView;
+  now: Date;
+  /** Whether its button is the screen's main one. */
+  lead: boolean;
+  onOpen: () => void;
+  onStart: () => void;
+}
+
+export function RunCard({ run, now, lead, onOpen, onStart }: RunCardProps): ReactElement {
+  const { name, status, stops, plannedDeliver, plannedCollect, nextStop } = run;
+  const variant = lead ? 'primary' : 'outline';
+  const late = status === 'cancelled' ? 0 : stops.filter((stop) => isOverdue(stop, now)).length;
+  const warning = late > 0 && `${countOf(late, 'stop')} overdue`;
+  const otherDay = run.date !== localDate(now) && longDate(run.date);
+  const progress =
+    isUnderWay(run) &&
+    `${progressOf(run)} · ${nextStop ? `next: ${nextStop.venue.name}` : 'ready to finish'}`;
+  const figures = `${countOf(stops.length, 'stop')}, ${countOf(plannedDeliver, 'keg')} out, ${plannedCollect} to collect`;
+
+  return (
+    <Card tone={status === 'active' ? 'primary' : 'neutral'} className="gap-3.5">
+      <Pressable
+        role="button"
+        aria-label={[name, runLooks[status].label, otherDay, figures, progress, warning]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={onOpen}
+        className="-m-4 gap-3 p-4 active:opacity-60"
+      >
+        <View className="flex-row items-start gap-3">
+          <View className="flex-1">
+            <Text variant="title" numberOfLines={3}>
+              {name}
+            </Text>
+            {otherDay && <Text variant="detail">{otherDay}</Text>}
+          </View>
+          <RunStatusPill status={status} />
+        </View>
+        <View className="flex-row flex-wrap gap-2">
+          <StatTile label="Stops" value={stops.length} />
+          <StatTile label="Kegs out" value={plannedDeliver} />
+          <StatTile label="Collect" value={plannedCollect} />
+        </View>
+        {progress && (
+          <>
+            <RunProgress run={run} />
+            <Text variant="detail" numberOfLines={2}>
+              {progress}
+            </Text>
+          </>
+        )}
+        {warning && <WarningLine message={warning} />}
+      </Pressable>
+      {status === 'planned' && (
+        <Button variant={variant} icon="play" label="Start run" onPress={onStart} />
+      )}
+      {status === 'paused' && (
+        <Button variant={variant} icon="play" label="Resume run" onPress={onStart} />
+      )}
+      {status === 'active' && (
+        <Button variant={variant} icon="arrow-forward" label="Continue run" onPress={onOpen} />
+      )}
+    </Card>
+  );
+}

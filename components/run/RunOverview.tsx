@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { longDate, timeOfDay, timeWindow } from '@/components/format';
+import { Text } from '@/components/ui/Text';
+import type { RunView } from '@/domain/work/view';
+import { progressOf, RunProgress } from './RunProgress';
+import { RunStatusPill } from './StatusPills';
+
+function timesOf({ date, startedAt, finishedAt }: RunView): string {
+  if (!startedAt) return longDate(date);
+  return finishedAt ? timeWindow(startedAt, finishedAt) : `Started ${timeOfDay(startedAt)}`;
+}
+
+export function RunOverview({ run }: { run: RunView }): ReactElement {
+  return (
+    <View className="gap-2.5">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="label">{timesOf(run)}</Text>
+          <Text variant="title">{progressOf(run)}</Text>
+        </View>
+        <RunStatusPill status={run.status} />
+      </View>
+      <RunProgress run={run} />
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { countOf } from '@/components/format';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import type { RunView } from '@/domain/work/view';
+
+const stopsDone = ({ stops, openStops }: RunView): number => stops.length - openStops.length;
+
+/** "2 of 8 stops" */
+export function progressOf(run: RunView): string {
+  return `${stopsDone(run)} of ${countOf(run.stops.length, 'stop')}`;
+}
+
+export function RunProgress({ run }: { run: RunView }): ReactElement {
+  return (
+    <ProgressBar
+      label={progressOf(run)}
+      value={stopsDone(run)}
+      max={run.stops.length}
+      colour="good"
+    />
+  );
+}

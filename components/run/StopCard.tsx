@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { countOf, timeWindow } from '@/components/format';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import type { RunStatus } from '@/domain/model';
+import { countsDiffer, isOpen, isOverdue } from '@/domain/work/stopRules';
+import type { StopView } from '@/domain/work/view';
+import { runLooks, stopLook } from './StatusPills';
+import { WarningLine } from './WarningLine';
+
+interface StopCardProps {
+  stop: StopView;
+  runStatus: RunStatus;
+  isNext: boolean;
+  now: Date;
+  onOpen: () => void;
+  onLogOverdue: () => void;
+}
+
+function warningFor(stop: StopView): string | null {
+  const rejected = stop.scans.filter(({ syncState }) => syncState === 'rejected').length;
+  if (rejected > 0) return `${countOf(rejected, 'scan')} rejected`;
+  if (!stop.completedAt || !countsDiffer(stop, stop)) return null;
+  return `${stop.delivered} delivered, ${stop.collected} collected`;
+}
+
+export function StopCard({
+  stop,
+  runStatus,
+  isNext,
+  now,
+  onOpen,
+  onLogOverdue,
+}: StopCardProps): ReactElement {
+  // Nobody is waiting at a stop that the dairy has called off, so it is never late.
+  const calledOff = runStatus === 'cancelled' && isOpen(stop);
+  const overdue = !calledOff && isOverdue(stop, now);
+  const status = calledOff
+    ? { ...runLooks.cancelled, tone: 'neutral' as const }
+    : stopLook(stop, now);
+  const title = `${stop.position}. ${stop.venue.name}`;
+  const hours = timeWindow(stop.windowStart, stop.windowEnd);
+  const toDeliver = `${stop.plannedDeliver} deliver`;
+  const toCollect = `${stop.plannedCollect} collect`;
+  const warning = warningFor(stop);
+  const calmTone = isNext ? 'primary' : 'neutral';
+
+  return (
+    <Card tone={overdue ? 'bad' : calmTone} className="gap-3">
+      <Pressable
+        role="button"
+        aria-label={[
+          title,
+          isNext && 'next stop',
+          status.label,
+          hours,
+          toDeliver,
+          toCollect,
+          warning,
+        ]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={onOpen}
+        className="-m-4 gap-2 p-4 active:opacity-60"
+      >
+        <View className="flex-row items-center gap-3">
+          <Avatar name={stop.venue.name} url={stop.venue.avatarUrl} />
+          <View className="flex-1">
+            {isNext && (
+              <Text variant="label" colour="primary">
+                Next stop
+              </Text>
+            )}
+            <Text variant="heading" numberOfLines={2}>
+              {title}
+            </Text>
+            <Text variant="detail" colour={overdue ? 'bad' : 'soft'}>
+              {hours}
+            </Text>
+          </View>
+          <Icon name="chevron-forward" colour="muted" />
+        </View>
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
+          <View className="flex-row items-center gap-1">
+            <Icon name="arrow-down-circle" size={18} colour="primary" />
+            <Text variant="detail">{toDeliver}</Text>
+          </View>
+          <View className="grow flex-row items-center gap-1">
+            <Icon name="arrow-up-circle" size={18} colour="good" />
+            <Text variant="detail">{toCollect}</Text>
+          </View>
+          <Pill {...status} />
+        </View>
+        {warning && <WarningLine message={warning} />}
+      </Pressable>
+      {overdue && runStatus === 'active' && (
+        <Button
+          compact
+          variant="danger"
+          icon="warning"
+          label="Log overdue"
+          aria-label={`Log overdue for ${stop.venue.name}`}
+          onPress={onLogOverdue}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import type { WorkView } from '@/domain/work/view';
+
+interface VanTallyProps {
+  van: WorkView['van'];
+  /** Leave out for a run that is over. */
+  onLoad?: () => void;
+  onUnload: () => void;
+}
+
+export function VanTally({ van, onLoad, onUnload }: VanTallyProps): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-center gap-2">
+      <View accessible className="grow">
+        <Text variant="label">On the van</Text>
+        <Text variant="strong">
+          {van.full.length} full · {van.empty.length} empty
+        </Text>
+      </View>
+      <View className="flex-row gap-2">
+        {onLoad && (
+          <Button compact variant="outline" label="Load" onPress={onLoad} className="min-w-20" />
+        )}
+        <Button compact variant="outline" label="Unload" onPress={onUnload} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import { useAppServices } from '@/contexts/AppServicesContext';
+import { useDriver } from '@/contexts/DriverContext';
+import { runsOfToday } from '@/domain/work/today';
+import type { RunView } from '@/domain/work/view';
+import { useLive } from './useLive';
+import { useNow } from './useNow';
+
+interface Today {
+  now: Date;
+  driverName: string;
+  /** Null until the phone has been told of today. */
+  runs: RunView[] | null;
+  /** The run to drive now, which gets the screen's one bright button. */
+  leadRunId: string | undefined;
+  downloadError: string | null;
+  downloadedAt: string | undefined;
+  online: boolean;
+  refresh: () => Promise<void>;
+}
+
+export function useToday(): Today {
+  const { profile, work } = useDriver();
+  const online = useLive(useAppServices().online);
+  const driverName = useLive(profile, ({ displayName }) => displayName);
+  const view = useLive(work.view);
+  const downloadError = useLive(work.downloadError);
+  const now = useNow();
+  const runs = runsOfToday(view, now);
+  const lead =
+    view.activeRun ?? runs?.find(({ status }) => status === 'paused' || status === 'planned');
+  return {
+    now,
+    driverName,
+    runs,
+    leadRunId: lead?.id,
+    downloadError,
+    downloadedAt: view.downloaded?.at,
+    online,
+    refresh: work.refresh,
+  };
+}
