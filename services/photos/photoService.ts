@@ -1,18 +1,107 @@
+/** The photo lane. Compression and sending each have a loop, so a stalled upload holds up neither. */
+import { Mutex } from 'async-mutex';
+import dayjs from 'dayjs';
 import { createStore } from 'zustand/vanilla';
-
+import type { Refusal } from '@/domain/errors';
+import type { PhotoView } from '@/domain/photos/view';
 import type { DriverCore } from '@/services/driverCore';
 import type { Lane } from '@/services/outbox/lanes';
+import { createRetryLoop } from '@/services/outbox/retryLoop';
+import type { Readable } from '@/services/store';
 import type { WorkService } from '@/services/work/workService';
+import { createActions, type PhotoActions } from './actions';
+import { createActivity } from './activity';
+import { openAlbum, type PhotoItem } from './album';
+import { createCompressor } from './compressor';
+import { createDownloads } from './downloads';
+import { createIssueWatch } from './issueWatch';
+import { createSender } from './sender';
+import { listUnsynced, viewPhotos } from './views';
 
-export type PhotoService = Lane;
+const KEPT_DAYS = 7;
 
-export async function openPhotos(_core: DriverCore, _work: WorkService): Promise<PhotoService> {
-  const nothing = async (): Promise<void> => undefined;
+export interface PhotoService extends Lane, PhotoActions {
+  /** This driver's photos on this phone, oldest first. */
+  all: Readable<readonly PhotoView[]>;
+  /** Has a waiting or rejected photo tried again now, without waiting for the result. */
+  retry(id: string): Promise<Refusal | null>;
+  /** The URI of a local copy of any photo that the server lets this driver see. */
+  download(id: string): Promise<string>;
+}
+
+export async function openPhotos(core: DriverCore, work: WorkService): Promise<PhotoService> {
+  const { api, clock, device } = core;
+  const album = await openAlbum(core);
+  const issues = createIssueWatch(work);
+  const activity = createActivity();
+  const all = createStore<readonly PhotoView[]>(() => viewPhotos(album, issues, activity));
+  const unsynced = createStore(() => listUnsynced(album));
+  const actions = createActions(core, { work, album, issues, all });
+  const compressNext = createCompressor(device.photos, album, activity);
+  const sender = createSender(core, album, issues, activity);
+
+  async function prepareNext(): Promise<boolean> {
+    for (const { id, payload } of album.pending()) {
+      const { rejectReason } = issues.statusFor(payload.target);
+      if (rejectReason) await album.reject(id, rejectReason);
+    }
+    return compressNext();
+  }
+
+  function isSpent({ payload: { settledAt, target } }: PhotoItem): boolean {
+    if (target.kind !== 'chat' && work.view.getState().stops.has(target.stopId)) return false;
+    return settledAt !== null && dayjs(clock.now()).diff(settledAt, 'day') >= KEPT_DAYS;
+  }
+
+  const fileWork = new Mutex();
+  const preparing = createRetryLoop(() => fileWork.runExclusive(prepareNext));
+  const sending = createRetryLoop(sender.sendNext);
+  const nudge = (): void => void Promise.all([preparing.nudge(), sending.nudge()]);
+  const publish = (): void => all.setState(viewPhotos(album, issues, activity), true);
+
+  activity.subscribe(publish);
+  album.items.subscribe((items) => {
+    publish();
+    unsynced.setState(listUnsynced(album), true);
+    for (const { id, payload } of items) if (payload.removed) sender.abort(id);
+    nudge();
+  });
+  const stopWatchingWork = work.view.subscribe(() => {
+    if (album.pending().some(({ payload }) => payload.target.kind === 'issue')) nudge();
+  });
+
+  async function retryNow(): Promise<void> {
+    await Promise.all([sending.retryNow(), preparing.retryNow().then(sending.nudge)]);
+  }
+
   return {
-    unsynced: createStore(() => []),
-    retryNow: nothing,
-    dismiss: nothing,
-    stop: nothing,
-    discard: nothing,
+    ...actions,
+    all,
+    unsynced,
+    download: createDownloads(api, album.folder),
+    async retry(id) {
+      const refused = await actions.requeue(id);
+      if (!refused) void retryNow();
+      return refused;
+    },
+    async retryNow() {
+      await Promise.allSettled([retryNow(), album.forget(isSpent)]);
+    },
+    async dismiss(id) {
+      if (album.find(id)?.syncState !== 'rejected') return;
+      await album.change(id, {
+        dismissed: true,
+        payload: { settledAt: clock.now().toISOString() },
+      });
+    },
+    async stop() {
+      stopWatchingWork();
+      preparing.stop();
+      sending.stop();
+      sender.abort();
+      // Or it could write files after `discard`, or under the next sign-in.
+      await fileWork.waitForUnlock();
+    },
+    discard: () => album.forget(({ syncState }) => syncState !== 'synced'),
   };
 }

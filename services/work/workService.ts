@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { refusal, type Refusal } from '@/domain/errors';
 import type { WorkDraft } from '@/domain/work/records';
+import type { SyncStatus } from '@/domain/work/view';
 import { explain } from '@/services/api/errors';
 import type { DriverCore } from '@/services/driverCore';
 import type { Lane } from '@/services/outbox/lanes';
@@ -18,6 +19,8 @@ export interface WorkService extends Lane, Pick<Ledger, 'view' | 'kegsResembling
   downloadError: Readable<string | null>;
   /** Saves all of the drafts or none. Null means that they are on disk; it never waits for signal. */
   submit(...drafts: WorkDraft[]): Promise<Refusal | null>;
+  /** Null if the record was never queued, or has left the queue because a snapshot holds it. */
+  queuedStatus(recordId: string): SyncStatus | null;
   /** Resolves once a fresh snapshot is stored, or the attempt has failed. */
   refresh(): Promise<void>;
 }
@@ -57,6 +60,7 @@ export async function openWork(core: DriverCore): Promise<WorkService> {
     downloadError,
     kegsResembling: ledger.kegsResembling,
     refresh: downloads.retryNow,
+    queuedStatus: (recordId) => queue.items.getState().find(({ id }) => id === recordId) ?? null,
     async submit(...drafts) {
       const at = clock.now().toISOString();
       const stamped = drafts.map((draft) => ({ ...draft, id: draft.id ?? device.newId(), at }));

@@ -1,0 +1,17 @@
+import { refusal } from '@/domain/errors';
+import { FREE_BYTES_MIN } from '@/domain/photos/sizes';
+import type { PhotoDevice } from '@/services/device/photos';
+
+export const PHONE_FULL = refusal(
+  'not_saved',
+  'Your phone is too full to keep this photo. Free some space, then try again.',
+);
+export const FILE_MISSING = 'This photo’s file is no longer on your phone. Take it again.';
+export const FILE_DAMAGED = refusal('photo_damaged').message;
+
+/** The phone's own copy is of no use, so sending it again cannot help. */
+export class UnusableFileError extends Error {}
+
+export async function isPhoneFull(device: PhotoDevice): Promise<boolean> {
+  return (await device.freeBytes()) < FREE_BYTES_MIN;
+}

@@ -1,0 +1,81 @@
+import { Upload, type DetailedError, type HttpResponse } from 'tus-js-client';
+import { RESUMABLE_PATH } from '@/domain/photos/wire';
+import { errorFromAnswer, NoAnswerError } from '@/services/api/errors';
+
+// Longer than other requests get: a phone's socket can take in most of a photo at once, and then
+// reports nothing while a slow link drains it.
+export const PHOTO_STALL_MS = 30_000;
+
+interface Transfer {
+  apiUrl: string;
+  accessToken: string;
+  id: string;
+  source: Upload['file'];
+  /** Whether the server already holds the start of it. */
+  resume: boolean;
+  signal: AbortSignal;
+  onProgress(fraction: number): void;
+}
+
+function errorFrom(response: HttpResponse | null | undefined): Error {
+  try {
+    return errorFromAnswer(response?.getStatus() ?? 0, JSON.parse(response?.getBody() ?? ''));
+  } catch (cause) {
+    return new NoAnswerError(cause);
+  }
+}
+
+/** One try at sending the rest of a file. The photo lane does the retrying. */
+export function transferRest({
+  apiUrl,
+  accessToken,
+  id,
+  source,
+  resume,
+  signal,
+  onProgress,
+}: Transfer): Promise<void> {
+  return new Promise((resolve, reject) => {
+    if (signal.aborted) throw new NoAnswerError();
+    const endpoint = apiUrl.replace(/\/$/, '') + RESUMABLE_PATH;
+    let stall: ReturnType<typeof setTimeout> | null = setTimeout(giveUp, PHOTO_STALL_MS);
+
+    const upload = new Upload(source, {
+      // Given both, tus would start again from nothing after any error, an expired token included.
+      ...(resume ? { uploadUrl: `${endpoint}/${id}` } : { endpoint }),
+      metadata: { id },
+      headers: { Authorization: `Bearer ${accessToken}` },
+      uploadDataDuringCreation: true,
+      storeFingerprintForResuming: false,
+      retryDelays: null,
+      // tus overlooks an abort that comes while it is opening the file.
+      onBeforeRequest() {
+        if (stall === null) throw new NoAnswerError();
+      },
+      onProgress(sent, total) {
+        if (stall === null) return;
+        clearTimeout(stall);
+        stall = setTimeout(giveUp, PHOTO_STALL_MS);
+        onProgress(sent / total);
+      },
+      onSuccess: () => end(),
+      onError: (error) => end(errorFrom((error as DetailedError).originalResponse)),
+    });
+
+    function end(error?: Error): void {
+      if (stall !== null) clearTimeout(stall);
+      stall = null;
+      signal.removeEventListener('abort', giveUp);
+      if (error) reject(error);
+      else resolve();
+    }
+
+    function giveUp(): void {
+      void upload.abort();
+      end(new NoAnswerError());
+    }
+
+    signal.addEventListener('abort', giveUp);
+    upload.start();
+  });
+}
