@@ -20,7 +20,7 @@ const LISTED_TODAY = `date = $1 OR id = ANY ($2) OR status IN ('active', 'paused
 
 const readRuns = statement<Run & { today: boolean | null }>(`
   SELECT ${RUN_COLUMNS}, ${LISTED_TODAY} AS today
-  FROM runs WHERE ${LISTED_TODAY} OR date = $1 + 1
+  FROM runs WHERE ${LISTED_TODAY} OR date = (SELECT $1 + 1)
   ORDER BY date, (SELECT min(window_start) FROM stops WHERE run_id = runs.id), name, id`);
 
 const readStops = statement<Snapshot['stops'][number]>(`

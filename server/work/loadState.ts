@@ -15,28 +15,28 @@ import {
 } from './rows';
 
 // Records name a run or a keg outright, or by way of a stop or of an event to undo.
-const runsNamed = (runs: string, stops: string, events: string) => `${runs}::uuid[]
-  || ARRAY(SELECT run_id FROM stops WHERE id = ANY (${stops}))
-  || ARRAY(SELECT run_id FROM keg_events WHERE id = ANY (${events}))`;
-const kegsNamed = (kegs: string, events: string) => `${kegs}::uuid[]
-  || ARRAY(SELECT keg_id FROM keg_events WHERE id = ANY (${events}))`;
+const RUNS_NAMED = `SELECT unnest($1::uuid[])
+  UNION ALL SELECT run_id FROM stops WHERE id = ANY ($2)
+  UNION ALL SELECT run_id FROM keg_events WHERE id = ANY ($3)`;
+const kegsNamed = (kegs: string, events: string) =>
+  `SELECT unnest(${kegs}::uuid[]) UNION ALL SELECT keg_id FROM keg_events WHERE id = ANY (${events})`;
 
 // Runs are locked too, or a Start could write over the dairy's cancellation.
 const lockRuns = statement<Run>(`
   SELECT ${RUN_COLUMNS} FROM runs
-  WHERE id = ANY (${runsNamed('$1', '$2', '$3')} || ARRAY(SELECT id FROM runs WHERE status = 'active'))
+  WHERE id = ANY (ARRAY(${RUNS_NAMED} UNION ALL SELECT id FROM runs WHERE status = 'active'))
   ORDER BY id FOR NO KEY UPDATE`);
 
 const lockKegs = statement<KegRow>(`
-  SELECT ${KEG_COLUMNS} FROM kegs WHERE id = ANY (${kegsNamed('$1', '$2')})
+  SELECT ${KEG_COLUMNS} FROM kegs WHERE id = ANY (ARRAY(${kegsNamed('$1', '$2')}))
   ORDER BY id FOR NO KEY UPDATE`);
 
 const readStops = statement<Stop>(`
-  SELECT ${STOP_COLUMNS} FROM stops WHERE run_id = ANY (${runsNamed('$1', '$2', '$3')})`);
+  SELECT ${STOP_COLUMNS} FROM stops WHERE run_id = ANY (ARRAY(${RUNS_NAMED}))`);
 
 const readEvents = statement<EventRow>(`
   SELECT ${EVENT_COLUMNS} FROM keg_events
-  WHERE run_id = ANY (${runsNamed('$1', '$2', '$3')}) AND keg_id = ANY (${kegsNamed('$4', '$3')})`);
+  WHERE run_id = ANY (ARRAY(${RUNS_NAMED})) AND keg_id = ANY (ARRAY(${kegsNamed('$4', '$3')}))`);
 
 /**
  * Reads and locks all that the rules need for these records. Kegs are locked in id order, so two
