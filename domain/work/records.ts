@@ -24,7 +24,7 @@ export const workRecordSchema = z.discriminatedUnion('action', [
   aboutRun.extend({ action: z.literal('start') }),
   aboutRun.extend({ action: z.literal('pause') }),
   aboutRun.extend({ action: z.literal('finish') }),
-  aboutStop.extend({ action: z.literal('arrive') }),
+  aboutStop.extend({ action: z.literal('arrive'), automatic: z.boolean().default(false) }),
   aboutRun
     .extend({
       action: z.literal('keg_event'),

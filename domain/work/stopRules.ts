@@ -31,7 +31,8 @@ export function attended(stop: Stop, at: string): Stop {
 export function changeStop(state: WorkState, stop: Stop, record: StopRecord): Decision {
   switch (record.action) {
     case 'arrive':
-      return arrive(stop, record.at);
+      // Only the driver can choose to return to a stop.
+      return record.automatic && stop.status !== 'pending' ? {} : arrive(stop, record.at);
     case 'issue':
       if (record.kegId && !state.kegs.has(record.kegId)) return refusal('unknown_keg');
       return {

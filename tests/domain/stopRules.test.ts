@@ -47,6 +47,12 @@ test('only a pending stop can be skipped, and it can still be completed', () => 
   expect(skip(stops[1]).error).toBe('stop_not_pending');
 });
 
+test('an automatic arrival never reopens a stop', () => {
+  const { act, logProblem, stops } = createDay();
+  logProblem(stops[0]);
+  expect(act({ action: 'arrive', stopId: stops[0].id, automatic: true })).toEqual({});
+});
+
 test('returning to a problem stop times the visit afresh', () => {
   const { act, logProblem, stops } = createDay();
   act({ action: 'arrive', stopId: stops[0].id });
