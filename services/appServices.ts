@@ -3,6 +3,7 @@ import { createTransport } from '@/services/api/transport';
 import type { Device } from '@/services/device/types';
 import { createCache } from '@/services/storage/cache';
 import { prepareDatabase } from '@/services/storage/database';
+import { endTracking } from '@/services/tracking/locationSwitch';
 import { openAccount, type Account } from './account';
 import { openClock, type Clock } from './clock';
 import type { Readable } from './store';
@@ -27,5 +28,7 @@ export async function openApp(device: Device): Promise<AppServices> {
   const send = createTransport(device.apiUrl, setOnline);
 
   const account = await openAccount({ device, database, clock, online }, phoneCache, send);
+  // The system keeps a location task through a kill, so one can outlive its sign-in.
+  if (!account.state.getState().driver) await endTracking(device.location);
   return { device, clock, online, account };
 }

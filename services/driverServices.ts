@@ -8,6 +8,7 @@ import { createRetryLoop } from '@/services/outbox/retryLoop';
 import { openPhotos, type PhotoService } from '@/services/photos/photoService';
 import { openTracking, type TrackingService } from '@/services/tracking/trackingService';
 import { createScanner, type Scanner } from '@/services/work/scanner';
+import { openStopDrafts, type StopDrafts } from '@/services/work/stopDrafts';
 import { openWork, type WorkService } from '@/services/work/workService';
 import type { DriverCore } from './driverCore';
 import type { Readable } from './store';
@@ -18,6 +19,7 @@ export const PROFILE_KEY = 'profile';
 export interface DriverServices {
   profile: Readable<Profile>;
   work: WorkService;
+  stopDrafts: StopDrafts;
   scanner: Scanner;
   photos: PhotoService;
   chat: ChatService;
@@ -36,6 +38,7 @@ export async function openDriverServices(
 ): Promise<DriverServices> {
   const { api, cache, device } = core;
   const work = await openWork(core);
+  const stopDrafts = await openStopDrafts(core, work);
   const photos = await openPhotos(core, work);
   const chat = await openChat(core, work, photos);
   const tracking = await openTracking(core, work);
@@ -60,6 +63,7 @@ export async function openDriverServices(
   return {
     profile,
     work,
+    stopDrafts,
     scanner: createScanner(core, work, tracking.lastPosition),
     photos,
     chat,
