@@ -1,0 +1,55 @@
+import { getDistance } from 'geolib';
+import type { Coordinates } from '@/domain/model';
+import { isAt, type PlacedStop } from '@/domain/tracking/arrival';
+import { isOpen } from '@/domain/work/stopRules';
+import type { NoRoute, Route } from './route';
+
+export const REPLAN_SOONEST_MS = 5_000;
+const REPLAN_LATEST_MS = 60_000;
+const REPLAN_METRES = 50;
+
+export type RouteProblem = NoRoute['status'] | 'no_signal';
+
+/** The last route that was found, and how the last request went. Either may be for any stop. */
+export interface RouteState {
+  saved: Route | null;
+  latest: { stopId: string; status: 'found' | RouteProblem } | null;
+}
+
+/** With any status but `found`, a route is an earlier one to the same stop. */
+export interface Directions {
+  route: Route | null;
+  status: 'loading' | 'found' | RouteProblem;
+}
+
+export interface RouteRequest {
+  stopId: string;
+  from: Coordinates;
+  at: number;
+}
+
+/**
+ * The stop that the driver is at, or else the first still open. One that they arrived at and then
+ * drove away from, as at a red light outside it, waits for its turn.
+ */
+export function destinationOf<Placed extends PlacedStop>(
+  stops: Placed[],
+  driver: Coordinates | null,
+): Placed | null {
+  const here = stops.find((stop) => stop.status === 'arrived' && (!driver || isAt(stop, driver)));
+  return here ?? stops.find(isOpen) ?? null;
+}
+
+export function directionsTo(stopId: string, { saved, latest }: RouteState): Directions {
+  return {
+    route: saved?.stopId === stopId ? saved : null,
+    status: latest?.stopId === stopId ? latest.status : 'loading',
+  };
+}
+
+export function isReplanDue(answered: RouteRequest | null, wanted: RouteRequest): boolean {
+  if (answered?.stopId !== wanted.stopId) return true;
+  const age = Math.abs(wanted.at - answered.at);
+  const moved = getDistance(answered.from, wanted.from) >= REPLAN_METRES;
+  return age >= (moved ? REPLAN_SOONEST_MS : REPLAN_LATEST_MS);
+}
