@@ -1,0 +1,47 @@
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import express from 'express';
+import { buildEngine, loadValhalla } from './engine';
+import { gridAsOsm } from './osm';
+
+export interface DevRouter {
+  /** For VALHALLA_URL. */
+  url: string;
+  close(): Promise<void>;
+}
+
+interface EngineError extends Error {
+  code?: number;
+  httpCode?: number;
+}
+
+/** The real engine on the drawn streets, behind Valhalla's HTTP route. Null where it can't run. */
+export async function startDevRouter(): Promise<DevRouter | null> {
+  const valhalla = loadValhalla();
+  if (!valhalla) return null;
+  const directory = await mkdtemp(join(tmpdir(), 'kegaroo-streets-'));
+  const engine = await buildEngine(valhalla, directory, gridAsOsm());
+
+  const server = express()
+    .post('/route', express.json(), (req, res) =>
+      engine.route(req.body).then(
+        (trip) => res.json(trip),
+        ({ code, httpCode = 500, message }: EngineError) =>
+          res.status(httpCode).json({ error_code: code, error: message, status_code: httpCode }),
+      ),
+    )
+    .listen(0, '127.0.0.1');
+  await once(server, 'listening');
+
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    async close() {
+      server.close();
+      server.closeAllConnections();
+      await rm(directory, { recursive: true, force: true });
+    },
+  };
+}
