@@ -12,6 +12,8 @@ async function withOneScanWaiting() {
   const morning = await signedIn();
   morning.phone.setSignal(false);
   await scan(morning.phone, 'load', morning.stops[0].full[0], morning.run);
+  // Or the first attempt could still be on its way when the signal returns.
+  await morning.phone.driver.outbox.retryNow();
   return morning;
 }
 
