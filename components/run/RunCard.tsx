@@ -10,7 +10,7 @@ import { isOverdue } from '@/domain/work/stopRules';
 import { localDate } from '@/domain/work/today';
 import type { RunView } from '@/domain/work/view';
 import { progressOf, RunProgress } from './RunProgress';
-import { runLooks, RunStatusPill } from './StatusPills';
+import { RunStatusPill } from './StatusPills';
 import { WarningLine } from './WarningLine';
 
 interface RunCardProps {
@@ -31,18 +31,10 @@ export function RunCard({ run, now, lead, onOpen, onStart }: RunCardProps): Reac
   const progress =
     isUnderWay(run) &&
     `${progressOf(run)} · ${nextStop ? `next: ${nextStop.venue.name}` : 'ready to finish'}`;
-  const figures = `${countOf(stops.length, 'stop')}, ${countOf(plannedDeliver, 'keg')} out, ${plannedCollect} to collect`;
 
   return (
     <Card tone={status === 'active' ? 'primary' : 'neutral'} className="gap-3.5">
-      <Pressable
-        role="button"
-        aria-label={[name, runLooks[status].label, otherDay, figures, progress, warning]
-          .filter(Boolean)
-          .join(', ')}
-        onPress={onOpen}
-        className="-m-4 gap-3 p-4 active:opacity-60"
-      >
+      <Pressable role="button" onPress={onOpen} className="-m-4 gap-3 p-4 active:opacity-60">
         <View className="flex-row items-start gap-3">
           <View className="flex-1">
             <Text variant="title" numberOfLines={3}>

@@ -43,31 +43,12 @@ export function StopCard({
   const status = calledOff
     ? { ...runLooks.cancelled, tone: 'neutral' as const }
     : stopLook(stop, now);
-  const title = `${stop.position}. ${stop.venue.name}`;
-  const hours = timeWindow(stop.windowStart, stop.windowEnd);
-  const toDeliver = `${stop.plannedDeliver} deliver`;
-  const toCollect = `${stop.plannedCollect} collect`;
   const warning = warningFor(stop);
   const calmTone = isNext ? 'primary' : 'neutral';
 
   return (
     <Card tone={overdue ? 'bad' : calmTone} className="gap-3">
-      <Pressable
-        role="button"
-        aria-label={[
-          title,
-          isNext && 'next stop',
-          status.label,
-          hours,
-          toDeliver,
-          toCollect,
-          warning,
-        ]
-          .filter(Boolean)
-          .join(', ')}
-        onPress={onOpen}
-        className="-m-4 gap-2 p-4 active:opacity-60"
-      >
+      <Pressable role="button" onPress={onOpen} className="-m-4 gap-2 p-4 active:opacity-60">
         <View className="flex-row items-center gap-3">
           <Avatar name={stop.venue.name} url={stop.venue.avatarUrl} />
           <View className="flex-1">
@@ -77,10 +58,10 @@ export function StopCard({
               </Text>
             )}
             <Text variant="heading" numberOfLines={2}>
-              {title}
+              {stop.position}. {stop.venue.name}
             </Text>
             <Text variant="detail" colour={overdue ? 'bad' : 'soft'}>
-              {hours}
+              {timeWindow(stop.windowStart, stop.windowEnd)}
             </Text>
           </View>
           <Icon name="chevron-forward" colour="muted" />
@@ -88,11 +69,11 @@ export function StopCard({
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
           <View className="flex-row items-center gap-1">
             <Icon name="arrow-down-circle" size={18} colour="primary" />
-            <Text variant="detail">{toDeliver}</Text>
+            <Text variant="detail">{stop.plannedDeliver} deliver</Text>
           </View>
           <View className="grow flex-row items-center gap-1">
             <Icon name="arrow-up-circle" size={18} colour="good" />
-            <Text variant="detail">{toCollect}</Text>
+            <Text variant="detail">{stop.plannedCollect} collect</Text>
           </View>
           <Pill {...status} />
         </View>

@@ -5,6 +5,9 @@ import { IconButton } from './IconButton';
 import { Logo } from './Logo';
 import { Text } from './Text';
 
+// As much large type as fits beside the sync pill on a small phone.
+const LARGE_TITLE_MAX_LENGTH = 15;
+
 interface HeaderProps {
   title: string;
   subtitle?: string;
@@ -15,6 +18,7 @@ interface HeaderProps {
 
 export function Header({ title, subtitle, onBack, right }: HeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const long = title.length > LARGE_TITLE_MAX_LENGTH;
   return (
     <View className="border-b border-raised bg-bar" style={{ paddingTop: insets.top }}>
       <View className={`min-h-[60px] flex-row items-center pr-4 ${onBack ? 'pl-1' : 'pl-4'}`}>
@@ -24,7 +28,7 @@ export function Header({ title, subtitle, onBack, right }: HeaderProps): ReactEl
           <Logo size={36} />
         )}
         <View className={`flex-1 py-1 pr-2 ${onBack ? '' : 'pl-2.5'}`}>
-          <Text role="heading" variant="title" numberOfLines={1}>
+          <Text role="heading" variant={long ? 'action' : 'title'} numberOfLines={subtitle ? 1 : 2}>
             {title}
           </Text>
           {subtitle ? (

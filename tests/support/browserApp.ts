@@ -74,8 +74,8 @@ export const openTab = (page: Page, name: string) => page.getByRole('tab', { nam
 
 /** From Today. */
 export const openRun = (page: Page, run: { name: string }) =>
-  page.getByRole('button', { name: `${run.name},` }).click();
+  page.getByRole('button').getByText(run.name, { exact: true }).click();
 
 /** From Run Detail. */
 export const openStop = (page: Page, { venue }: { venue: { name: string } }) =>
-  page.getByRole('button', { name: `. ${venue.name},` }).click();
+  page.getByRole('button', { name: `. ${venue.name}` }).click();
