@@ -25,4 +25,6 @@ export interface PhotoDevice {
   freeBytes(): Promise<number>;
   /** Writes a temporary JPEG that is upright, never enlarged and without the original's metadata. */
   render(uri: string, rendition: Rendition): Promise<string>;
+  /** Deletes a capture that the driver did not use, if it is still there. */
+  discard(uri: string): Promise<void>;
 }

@@ -7,12 +7,15 @@ import type { DriverCore } from '@/services/driverCore';
 import type { Readable } from '@/services/store';
 import type { WorkService } from '@/services/work/workService';
 import { fileName, type Album } from './album';
-import { isPhoneFull, PHONE_FULL } from './faults';
+import { CAPTURE_FAILED, isPhoneFull, PHONE_FULL } from './faults';
 import type { IssueWatch } from './issueWatch';
 
 export interface PhotoActions {
   /** Takes over the camera's file. Compression and upload follow by themselves. */
   add(capturedUri: string, target: PhotoTarget, takenAt?: Date): Promise<{ id: string } | Refusal>;
+  /** Deletes the camera's file, unless `add` has taken it. */
+  discardCapture(capturedUri: string): Promise<unknown>;
+  explainFailedCapture(): Promise<string>;
   remove(id: string): Promise<Refusal | null>;
   /** Queues a rejected photo again: as it was, or for another problem if it is a stray. */
   requeue(id: string, target?: PhotoTarget): Promise<Refusal | null>;
@@ -77,6 +80,11 @@ export function createActions(
         moved = null;
         return { id };
       }),
+
+    discardCapture: (uri) => inTurn(() => device.photos.discard(uri)),
+
+    explainFailedCapture: async () =>
+      (await isPhoneFull(device.photos)) ? PHONE_FULL.message : CAPTURE_FAILED,
 
     remove: (id) =>
       inTurn(async () => {

@@ -6,6 +6,7 @@ export const PHONE_FULL = refusal(
   'not_saved',
   'Your phone is too full to keep this photo. Free some space, then try again.',
 );
+export const CAPTURE_FAILED = 'The camera didn’t take that photo. Try again.';
 export const FILE_MISSING = 'This photo’s file is no longer on your phone. Take it again.';
 export const FILE_DAMAGED = refusal('photo_damaged').message;
 

@@ -28,6 +28,7 @@ export function createTestPhotoDevice(directory: string, documents = 'documents'
         resumableSource: read,
       };
     },
+    discard: (uri) => rm(uri, { force: true }),
     async freeBytes() {
       const { bavail, bsize } = await statfs(directory);
       return bavail * bsize;

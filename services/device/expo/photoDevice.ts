@@ -2,6 +2,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { PhotoDevice, PhotoFolder } from '@/services/device/photos';
 import { renderJpeg, sha256Of } from './photoImages';
 
+async function deleteIfThere(file: File): Promise<void> {
+  if (file.exists) file.delete();
+}
+
 async function openFolder(driverId: string): Promise<PhotoFolder> {
   const folder = new Directory(Paths.document, 'photos', driverId);
   const folderUri = folder.uri;
@@ -26,10 +30,7 @@ async function openFolder(driverId: string): Promise<PhotoFolder> {
       makeFolder();
       fileOf(name).write(bytes);
     },
-    async remove(name) {
-      const file = fileOf(name);
-      if (file.exists) file.delete();
-    },
+    remove: (name) => deleteIfThere(fileOf(name)),
     sha256: async (name) => sha256Of(await fileOf(name).bytes()),
     formPart: byUri,
     resumableSource: byUri,
@@ -40,4 +41,5 @@ export const photoDevice: PhotoDevice = {
   openFolder,
   freeBytes: async () => Paths.availableDiskSpace,
   render: renderJpeg,
+  discard: (uri) => deleteIfThere(new File(uri)),
 };
