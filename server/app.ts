@@ -54,7 +54,8 @@ export async function createApp(dependencies: Dependencies): Promise<App> {
     helmet(),
     // A browser hides a resumable upload's headers unless they are exposed.
     cors({ origin: settings.corsOrigins, exposedHeaders: '*', maxAge: 7200 }),
-    compression(),
+    // Less than this leaves in TCP's first flight anyway.
+    compression({ threshold: '4kb' }),
     (_req, res, next) => {
       res.set('Cache-Control', 'no-store');
       next();
