@@ -1,4 +1,3 @@
-import { resolve } from 'node:path';
 import { Option } from 'commander';
 import { OperatorError } from '@/server/operator/errors';
 
@@ -30,10 +29,4 @@ export function checkedOption(
 export function neededOption(...details: Parameters<typeof checkedOption>): Option {
   const [flags, description, read] = details;
   return checkedOption(flags, `${description} (required)`, read).makeOptionMandatory();
-}
-
-/** `npm run` moves to the package's folder, but a path means what it did where it was typed. */
-export function typedPath(path: string): string {
-  const viaNpm = process.env.npm_lifecycle_event === 'operator';
-  return resolve((viaNpm && process.env.INIT_CWD) || '.', path);
 }

@@ -1,0 +1,118 @@
+/** Gathers a file's rows into runs, with their stops in order and their windows as instants. */
+import type { ListedDriver } from '@/server/operator/directory';
+import { groupBy, nameKey } from '@/server/operator/names';
+import { DAY_MINUTES, timeInWords } from '@/server/operator/values/times';
+import { wallClock } from '@/server/operator/values/zone';
+import { problemAt, type Place } from './outcome';
+import type { StopRow } from './runRows';
+import type { Sheet } from './sheet';
+
+export const STOPS_PER_RUN_MAX = 500;
+const HALF_DAY = DAY_MINUTES / 2;
+
+export interface PlannedStop {
+  venueId: string;
+  venue: string;
+  windowStart: string;
+  windowEnd: string;
+  deliver: number;
+  collect: number;
+}
+
+export interface RunPlan {
+  place: Place;
+  date: string;
+  name: string;
+  driver: ListedDriver;
+  stops: PlannedStop[];
+}
+
+type Complain = (row: StopRow, cause: string) => void;
+
+export function runKey(date: string, name: string): string {
+  return `${date} ${nameKey(name)}`;
+}
+
+export function planRuns({ rows, problems }: Sheet<StopRow>, timeZone: string): RunPlan[] {
+  const clock = wallClock(timeZone);
+  const complain: Complain = (row, cause) => problems.push(problemAt(row, cause));
+
+  return [...groupBy(rows, ({ date, run }) => runKey(date, run)).values()].map((stopRows) => {
+    const first = stopRows[0]!;
+    const { date, run: name, driver } = first;
+    for (const row of stopRows.filter((other) => other.driver !== driver)) {
+      complain(
+        row,
+        `${name} is driven by ${driver.name} on line ${first.line}. A run has one driver.`,
+      );
+    }
+    const ordered = inOrder(stopRows, complain);
+    if (ordered.length > STOPS_PER_RUN_MAX) {
+      complain(first, `${name} has over ${STOPS_PER_RUN_MAX} stops. Split it into several runs.`);
+    }
+    return { place: first, date, name, driver, stops: schedule(ordered, clock, complain) };
+  });
+}
+
+/** By the Stop column if the run fills it in, and otherwise as the file has them. */
+function inOrder(rows: StopRow[], complain: Complain): StopRow[] {
+  const numbered = rows.some(({ stop }) => stop !== null);
+  const contents = ({ venue, start, end, deliver, collect }: StopRow) =>
+    [venue.id, start, end, deliver ?? 0, collect ?? 0].join();
+  const kept = new Map<string | number, StopRow>();
+
+  for (const row of rows) {
+    const key = row.stop ?? contents(row);
+    const twin = kept.get(key);
+    if (numbered && row.stop === null) {
+      complain(row, 'Stop is empty, though the run’s other stops have numbers.');
+    } else if (!twin) kept.set(key, row);
+    else if (!numbered) {
+      // A row that was pasted twice looks just like a second order.
+      complain(row, `This repeats line ${twin.line}. Delete one, or add their kegs together.`);
+    } else if (contents(twin) !== contents(row)) {
+      complain(row, `Stop ${row.stop} of ${row.run} is also on line ${twin.line}.`);
+    }
+  }
+  return [...kept.values()].sort((a, b) => (a.stop ?? 0) - (b.stop ?? 0));
+}
+
+function schedule(
+  rows: StopRow[],
+  clock: ReturnType<typeof wallClock>,
+  complain: Complain,
+): PlannedStop[] {
+  let previousStart = 0;
+  return rows.map((row) => {
+    let { start, end } = row;
+    if (end < start) {
+      end += DAY_MINUTES;
+      if (end - start > HALF_DAY) {
+        const times = `ends (${timeInWords(end)}) before it starts (${timeInWords(start)})`;
+        complain(row, `The window ${times}. Check am and pm.`);
+      }
+    }
+    // A night run has passed midnight once a window ends long before the last one began.
+    if (previousStart - end > HALF_DAY) [start, end] = [start + DAY_MINUTES, end + DAY_MINUTES];
+    previousStart = start;
+
+    const instant = (heading: string, minutes: number) => {
+      const instants = clock(row.date, minutes);
+      if (instants.length !== 1) {
+        const why = instants[0]
+          ? 'comes twice that night, as daylight saving ends'
+          : 'is skipped that night, as daylight saving starts';
+        complain(row, `${heading} ${timeInWords(minutes)} ${why}. Use a time outside that hour.`);
+      }
+      return instants[0] ?? '';
+    };
+    return {
+      venueId: row.venue.id,
+      venue: row.venue.name,
+      windowStart: instant('Window start', start),
+      windowEnd: instant('Window end', end),
+      deliver: row.deliver ?? 0,
+      collect: row.collect ?? 0,
+    };
+  });
+}

@@ -1,0 +1,128 @@
+import type { Pool } from 'pg';
+import { looseCode, matchKeg, normaliseCode } from '@/domain/kegCodes';
+import type { KegEventKind, KegState, ListedKeg } from '@/domain/model';
+import { STATE_AFTER } from '@/domain/work/kegRules';
+import type { Queryable } from '@/server/db/pool';
+import { inTransaction } from '@/server/db/transaction';
+import { LISTED_KEG_COLUMNS } from '@/server/work/rows';
+import { venueFinder, type Dairy } from './directory';
+import { OperatorError, quoted, refuse } from './errors';
+import { placeConflict } from './values/kegs';
+
+export interface KegWhereabouts {
+  state: KegState;
+  venue: string | null;
+}
+
+export type FleetKeg = KegWhereabouts & { code: string; capacityLitres: number };
+
+export interface Correction {
+  code: string;
+  state: KegState;
+  venue?: string;
+  reason: string;
+}
+
+/** A scan or a correction, with where it left the keg. */
+export interface KegMove extends KegWhereabouts {
+  at: string;
+  kind: KegEventKind | 'correction';
+  fromState: KegState;
+  fromVenue: string | null;
+  driver: string | null;
+  run: string | null;
+  lat: number | null;
+  lng: number | null;
+  undoneAt: string | null;
+  reason: string | null;
+}
+
+const FLEET = `
+  SELECT k.code, k.capacity_litres AS "capacityLitres", k.state, v.name AS venue
+  FROM kegs k LEFT JOIN venues v ON v.id = k.current_venue_id`;
+
+const MOVES = `
+  SELECT m.at, m.kind, m.from_state AS "fromState", origin.name AS "fromVenue", m.to_state AS state,
+    destination.name AS venue, d.display_name AS driver, r.name AS run, m.lat, m.lng,
+    m.undone_at AS "undoneAt", m.reason
+  FROM (
+    SELECT applied_order, at, kind, from_state, from_venue_id, NULL AS to_state,
+      (SELECT venue_id FROM stops WHERE id = stop_id AND kind = 'deliver') AS to_venue_id,
+      driver_id, run_id, lat, lng, undone_at, NULL AS reason
+    FROM keg_events WHERE keg_id = $1
+    UNION ALL
+    SELECT applied_order, at, 'correction', from_state, from_venue_id, to_state, to_venue_id,
+      NULL, NULL, NULL, NULL, NULL, reason
+    FROM keg_corrections WHERE keg_id = $1
+  ) m
+  LEFT JOIN venues origin ON origin.id = m.from_venue_id
+  LEFT JOIN venues destination ON destination.id = m.to_venue_id
+  LEFT JOIN drivers d ON d.id = m.driver_id
+  LEFT JOIN runs r ON r.id = m.run_id
+  ORDER BY m.applied_order`;
+
+const codeOrder = new Intl.Collator('en', { numeric: true });
+
+/** In the order that a person would put them: K-9 before K-10. */
+export async function listKegs(db: Queryable, dairy: Dairy): Promise<FleetKeg[]> {
+  const { rows } = await db.query<FleetKeg>(`${FLEET} WHERE k.dairy_id = $1`, [dairy.id]);
+  return rows.sort((a, b) => codeOrder.compare(a.code, b.code));
+}
+
+/** Takes a code as a driver could type it, with or without its hyphens. */
+export async function findKeg(db: Queryable, dairy: Dairy, code: string): Promise<ListedKeg> {
+  const sql = `SELECT ${LISTED_KEG_COLUMNS} FROM kegs WHERE dairy_id = $1`;
+  const exact = await db.query<ListedKeg>(`${sql} AND code = $2`, [dairy.id, normaliseCode(code)]);
+  const { rows } = exact.rowCount ? exact : await db.query<ListedKeg>(sql, [dairy.id]);
+  const alike = rows.filter((keg) => looseCode(keg.code) === looseCode(code));
+  const keg = matchKeg(alike, code, 'typed');
+  if (!('error' in keg)) return keg;
+  if (alike.length > 0) refuse(code, `could be ${alike.map((one) => one.code).join(' or ')}.`);
+  throw new OperatorError(`${dairy.name} has no keg with the code ${quoted(code)}.`);
+}
+
+/** The correction becomes the keg's last move, which neither Undo nor an older scan can overwrite. */
+export function correctKeg(
+  pool: Pool,
+  dairy: Dairy,
+  { code, state, venue: venueName, reason }: Correction,
+): Promise<{ code: string; from: KegWhereabouts; to: KegWhereabouts }> {
+  return inTransaction(pool, async (db) => {
+    const conflict = placeConflict(state, venueName);
+    if (conflict) throw new OperatorError(conflict);
+    const keg = await findKeg(db, dairy, code);
+    const venue = venueName ? (await venueFinder(db, dairy))(venueName) : undefined;
+
+    await db.query('SELECT FROM kegs WHERE id = $1 FOR NO KEY UPDATE', [keg.id]);
+    const from = await readKeg(db, keg.id);
+    await db.query(
+      `WITH correction AS (
+         INSERT INTO keg_corrections (keg_id, from_state, from_venue_id, to_state, to_venue_id, reason, at)
+         SELECT id, state, current_venue_id, $2, $3, $4, clock_timestamp() FROM kegs WHERE id = $1
+         RETURNING *
+       )
+       UPDATE kegs SET state = c.to_state, current_venue_id = c.to_venue_id,
+         last_move_id = c.id, last_move_at = c.at, last_move_driver_id = NULL
+       FROM correction c WHERE kegs.id = $1`,
+      [keg.id, state, venue?.id, reason],
+    );
+    return { code: keg.code, from, to: { state, venue: venue?.name ?? null } };
+  });
+}
+
+export async function kegTrail(
+  db: Queryable,
+  dairy: Dairy,
+  code: string,
+): Promise<FleetKeg & { moves: KegMove[] }> {
+  const { id } = await findKeg(db, dairy, code);
+  const { rows } = await db.query<KegMove>(MOVES, [id]);
+  const moves = rows.map((move) =>
+    move.kind === 'correction' ? move : { ...move, state: STATE_AFTER[move.kind] },
+  );
+  return { ...(await readKeg(db, id)), moves };
+}
+
+async function readKeg(db: Queryable, id: string): Promise<FleetKeg> {
+  return (await db.query(`${FLEET} WHERE k.id = $1`, [id])).rows[0];
+}
