@@ -25,6 +25,8 @@ export interface PhotoService extends Lane, PhotoActions {
   all: Readable<readonly PhotoView[]>;
   /** Has a waiting or rejected photo tried again now, without waiting for the result. */
   retry(id: string): Promise<Refusal | null>;
+  /** Drops a message's photo from this phone once its message is done with it. The server is not told. */
+  release(id: string): Promise<void>;
   /** The URI of a local copy of any photo that the server lets this driver see. */
   download(id: string): Promise<string>;
 }
@@ -79,6 +81,10 @@ export async function openPhotos(core: DriverCore, work: WorkService): Promise<P
     all,
     unsynced,
     download: createDownloads(api, album.folder),
+    async release(id) {
+      await album.forget((item) => item.id === id);
+      sender.abort(id);
+    },
     async retry(id) {
       const refused = await actions.requeue(id);
       if (!refused) void retryNow();

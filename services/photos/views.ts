@@ -34,10 +34,11 @@ export function viewPhotos(
     });
 }
 
+/** A message's photo is left out, since the message lane lists it. */
 export function listUnsynced({ items }: Album): UnsyncedItem[] {
   return items
     .getState()
-    .filter(needsAttention)
+    .filter((item) => needsAttention(item) && item.payload.target.kind !== 'chat')
     .map(({ id, rejectReason, payload: { removed, target, place, takenAt } }) => ({
       id,
       lane: 'photos',
