@@ -1,5 +1,5 @@
 import { useCameraPermissions } from 'expo-camera';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useAppServices } from '@/contexts/AppServicesContext';
 
 export interface CameraAccess {
@@ -13,12 +13,18 @@ export interface CameraAccess {
 /** Asks for the camera as its screen opens, and looks again on a return from settings. */
 export function useCameraAccess(): CameraAccess {
   const { device } = useAppServices();
-  const [permission, request, check] = useCameraPermissions({ request: true });
-  useEffect(() => device.activity.onForeground(() => void check()), [device, check]);
+  const [permission, request, check] = useCameraPermissions({ get: false });
+  const [answered, setAnswered] = useState(false);
+  useEffect(() => {
+    void check()
+      .then((known) => (!known.granted && known.canAskAgain ? request() : known))
+      .finally(() => setAnswered(true));
+    return device.activity.onForeground(() => void check());
+  }, [device, check, request]);
 
-  const answer = permission?.granted ? 'granted' : 'denied';
+  const withheld = answered ? 'denied' : 'asking';
   return {
-    state: permission ? answer : 'asking',
+    state: permission?.granted ? 'granted' : withheld,
     canAsk: permission?.canAskAgain ?? false,
     ask: () => void request(),
     openSettings: () => void device.openSettings(),

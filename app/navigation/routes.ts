@@ -1,8 +1,9 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { IssueType, KegEventKind } from '@/domain/model';
+import type { KegEventKind } from '@/domain/model';
 import type { PhotoTarget } from '@/domain/photos/target';
+import type { ProblemSeed } from '@/hooks/useProblemForm';
 
 export type TabRoutes = {
   Today: undefined;
@@ -16,13 +17,7 @@ export type StackRoutes = {
   RunDetail: { runId: string };
   Stop: { stopId: string };
   Scanner: { runId: string; stopId: string | null; kind: KegEventKind };
-  LogProblem: {
-    stopId: string;
-    type?: IssueType;
-    kegId?: string;
-    scannedText?: string;
-    skip?: boolean;
-  };
+  LogProblem: ProblemSeed;
   Navigate: { runId: string };
   PhotoCapture: { target: PhotoTarget };
   PhotoViewer: { photoId: string };

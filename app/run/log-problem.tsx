@@ -1,7 +1,119 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Screen } from '@/app/frame/screen';
 import type { ScreenProps } from '@/app/navigation/routes';
+import { IssuePhotos } from '@/app/photos/issue-photos';
+import { DiscardDialog } from '@/components/stop/DiscardDialog';
+import { KegPicker } from '@/components/stop/KegPicker';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { Toggle } from '@/components/ui/Toggle';
+import { ISSUE_TYPES } from '@/domain/model';
+import { NOTE_MAX_LENGTH } from '@/domain/work/records';
+import { isOpen } from '@/domain/work/stopRules';
+import { ISSUE_TYPE_NAMES } from '@/domain/work/wording';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useProblemForm } from '@/hooks/useProblemForm';
+import { useStop } from '@/hooks/useStop';
+import { RunGone } from './run-gone';
 
-export function LogProblemScreen(_: ScreenProps<'LogProblem'>): ReactElement {
-  return <Screen title="Log problem" />;
+const TYPES = ISSUE_TYPES.map((value) => ({ value, label: ISSUE_TYPE_NAMES[value] }));
+
+export function LogProblemScreen({ navigation, route }: ScreenProps<'LogProblem'>): ReactElement {
+  const { stopId, scannedText, skip = false } = route.params;
+  const stop = useStop(stopId)?.stop;
+  const { issueId, values, errors, busy, saved, unsaved, change, save, discard } = useProblemForm(
+    route.params,
+  );
+  const guard = useLeaveGuard(unsaved && stop !== undefined);
+
+  // Leaving waits for a render, by when the guard knows that nothing is unsaved.
+  const runId = stop?.runId;
+  useEffect(() => {
+    if (!saved || !runId) return;
+    if (skip) navigation.popTo('RunDetail', { runId });
+    else navigation.goBack();
+  }, [saved, skip, runId, navigation]);
+
+  const title = skip ? 'Skip stop' : 'Log problem';
+  if (!stop) return <RunGone title={title} />;
+
+  // The field at fault may have scrolled out of view.
+  const toFix = [
+    errors.type && (skip ? 'reason' : 'type'),
+    errors.note && 'note',
+    errors.kegCode && 'keg',
+  ]
+    .filter(Boolean)
+    .join(' and the ');
+  const failure = toFix ? `Check the ${toFix}.` : errors.save;
+  const actions = (
+    <>
+      {failure && <Banner tone="bad" message={failure} className="w-full" />}
+      <Button
+        icon={skip ? 'play-skip-forward' : 'checkmark'}
+        label={skip ? 'Skip this stop' : 'Save problem'}
+        busy={busy}
+        onPress={save}
+        className="grow"
+      />
+    </>
+  );
+
+  return (
+    <Screen title={title} subtitle={stop.venue.name} body="form" actions={actions}>
+      {scannedText !== undefined && (
+        <Card className="gap-1">
+          <Text variant="label">Scanned label</Text>
+          <Text variant="strong">{scannedText}</Text>
+        </Card>
+      )}
+      <ChoiceChips
+        label={skip ? 'Reason for skipping' : 'Type of problem'}
+        choices={TYPES}
+        value={values.type}
+        error={errors.type}
+        onChange={(type) => change({ type })}
+      />
+      <TextField
+        multiline
+        label="Note"
+        placeholder="Tell the dairy what happened"
+        value={values.note}
+        error={errors.note}
+        countTo={NOTE_MAX_LENGTH}
+        onChangeText={(note) => change({ note })}
+      />
+      {!skip && stop.status !== 'problem' && (
+        <Toggle
+          label={`Keep stop ${isOpen(stop) ? 'open' : stop.status}`}
+          hint={values.keepOpen ? 'Its status does not change' : 'Otherwise it is marked Problem'}
+          value={values.keepOpen}
+          onChange={(keepOpen) => change({ keepOpen })}
+        />
+      )}
+      <IssuePhotos stopId={stopId} issueId={issueId} editable />
+      {!skip && scannedText === undefined && (
+        <KegPicker
+          stop={stop}
+          value={values.kegCode}
+          error={errors.kegCode}
+          onChange={(kegCode) => change({ kegCode })}
+        />
+      )}
+      <DiscardDialog
+        visible={guard.asking}
+        title={skip ? 'Discard this reason?' : 'Discard this problem?'}
+        message="It has not been saved, so the dairy will not hear of it."
+        onKeep={guard.stay}
+        onDiscard={() => {
+          discard();
+          guard.leave();
+        }}
+      />
+    </Screen>
+  );
 }

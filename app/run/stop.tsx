@@ -1,7 +1,151 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Screen } from '@/app/frame/screen';
 import type { ScreenProps } from '@/app/navigation/routes';
+import { IssuePhotos } from '@/app/photos/issue-photos';
+import { PickupPhotos } from '@/app/photos/pickup-photos';
+import { ConfirmedCard } from '@/components/stop/ConfirmedCard';
+import { ContactRow } from '@/components/stop/ContactRow';
+import { CountCard } from '@/components/stop/CountCard';
+import { IssueCard } from '@/components/stop/IssueCard';
+import { NotSavedDialog } from '@/components/stop/NotSavedDialog';
+import { ScannedKegs } from '@/components/stop/ScannedKegs';
+import { StopNotices } from '@/components/stop/StopNotices';
+import { VenueHeading } from '@/components/stop/VenueHeading';
+import { Button } from '@/components/ui/Button';
+import { TapShield } from '@/components/ui/TapShield';
+import { Toggle } from '@/components/ui/Toggle';
+import { useDriver } from '@/contexts/DriverContext';
+import { talliesOf, type Tally } from '@/domain/work/stopProgress';
+import type { RunView, StopView } from '@/domain/work/view';
+import { useConversationWith } from '@/hooks/useConversationWith';
+import { useNow } from '@/hooks/useNow';
+import { useStop } from '@/hooks/useStop';
+import { useStopDraft } from '@/hooks/useStopDraft';
+import { useSubmit } from '@/hooks/useSubmit';
+import { ConfirmSheet } from './confirm-sheet';
+import { RunGone } from './run-gone';
+import { StopActions } from './stop-actions';
 
-export function StopScreen(_: ScreenProps<'Stop'>): ReactElement {
-  return <Screen title="Stop" />;
+export function StopScreen({ navigation, route }: ScreenProps<'Stop'>): ReactElement {
+  const found = useStop(route.params.stopId);
+  if (!found) return <RunGone title="Stop" />;
+  return <StopWork key={found.stop.id} {...found} navigation={navigation} />;
+}
+
+interface StopWorkProps extends Pick<ScreenProps<'Stop'>, 'navigation'> {
+  stop: StopView;
+  run: RunView;
+}
+
+function StopWork({ stop, run, navigation }: StopWorkProps): ReactElement {
+  const { outbox } = useDriver();
+  const now = useNow();
+  const conversationId = useConversationWith(stop.venue.contactId);
+  const [{ silent }, changeDraft] = useStopDraft(stop);
+  const { submit, attempts, error, clearError } = useSubmit();
+  const [confirming, setConfirming] = useState(false);
+
+  const { id: stopId, runId } = stop;
+  const tallies = talliesOf(stop);
+  const active = run.status === 'active';
+  const canScan = active && stop.status !== 'completed';
+
+  const arrive = (): void => submit({ action: 'arrive', stopId });
+  const undo = (eventId: string): void => submit({ action: 'undo', eventId });
+  function scan(kind: Tally['kind']): void {
+    setConfirming(false);
+    navigation.navigate('Scanner', { runId, stopId, kind });
+  }
+  function backToRun(): void {
+    setConfirming(false);
+    navigation.popTo('RunDetail', { runId });
+  }
+
+  const actions = (
+    <StopActions
+      stop={stop}
+      run={run}
+      onArrive={arrive}
+      onConfirm={() => setConfirming(true)}
+      onBackToRun={backToRun}
+    />
+  );
+
+  return (
+    <>
+      <Screen
+        title={`Stop ${stop.position} of ${run.stops.length}`}
+        onRefresh={outbox.retryNow}
+        actions={actions}
+      >
+        <VenueHeading stop={stop} now={now} />
+        <StopNotices
+          stop={stop}
+          run={run}
+          now={now}
+          onLogOverdue={() => navigation.navigate('LogProblem', { stopId, type: 'overdue' })}
+        />
+        {stop.contact && (
+          <ContactRow
+            contact={stop.contact}
+            onMessage={
+              conversationId ? () => navigation.navigate('Thread', { conversationId }) : undefined
+            }
+          />
+        )}
+        <ConfirmedCard stop={stop} />
+        <View className="flex-row gap-2.5">
+          {tallies.map((tally) => (
+            <CountCard
+              key={tally.kind}
+              {...tally}
+              onScan={canScan ? () => scan(tally.kind) : undefined}
+            />
+          ))}
+        </View>
+        <PickupPhotos stop={stop} />
+        {active && !stop.completedAt && (
+          <Toggle
+            label="Silent delivery"
+            hint="The venue gets no notice"
+            value={silent}
+            onChange={(on) => changeDraft({ silent: on })}
+          />
+        )}
+        {tallies.map(({ kind }) => (
+          <ScannedKegs
+            key={kind}
+            kind={kind}
+            scans={stop.scans}
+            onUndo={active ? undo : undefined}
+          />
+        ))}
+        {stop.issues.map((issue) => (
+          <IssueCard key={issue.id} issue={issue}>
+            <IssuePhotos stopId={stopId} issueId={issue.id} editable={false} />
+          </IssueCard>
+        ))}
+        {active && stop.status === 'pending' && (
+          <Button
+            compact
+            variant="outline"
+            icon="play-skip-forward"
+            label="Skip stop"
+            onPress={() => navigation.navigate('LogProblem', { stopId, skip: true })}
+          />
+        )}
+      </Screen>
+      <TapShield key={`${run.status} ${stop.status} ${silent} ${attempts}`} />
+      <NotSavedDialog reason={error} onClose={clearError} />
+      {confirming && (
+        <ConfirmSheet
+          stop={stop}
+          onScan={scan}
+          onConfirmed={backToRun}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { CountSummary } from '@/components/stop/CountSummary';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useAppServices } from '@/contexts/AppServicesContext';
+import { NOTE_MAX_LENGTH } from '@/domain/work/records';
+import { nextToScan, talliesOf, type Tally } from '@/domain/work/stopProgress';
+import type { StopView } from '@/domain/work/view';
+import { useConfirmStop } from '@/hooks/useConfirmStop';
+import { useLive } from '@/hooks/useLive';
+
+interface ConfirmSheetProps {
+  stop: StopView;
+  onScan: (kind: Tally['kind']) => void;
+  onConfirmed: () => void;
+  onClose: () => void;
+}
+
+export function ConfirmSheet({
+  stop,
+  onScan,
+  onConfirmed,
+  onClose,
+}: ConfirmSheetProps): ReactElement {
+  const form = useConfirmStop(stop, onConfirmed);
+  const online = useLive(useAppServices().online);
+  // Above the keyboard, a small phone has room for only the note and one button.
+  const typing = useKeyboardState(({ isVisible }) => isVisible);
+  const short = nextToScan(stop);
+  const notice = online
+    ? 'The venue gets a delivery notice.'
+    : 'The venue is told once you have signal.';
+
+  const actions = (
+    <>
+      {form.error && <Banner tone="bad" message={form.error} />}
+      <Button icon="checkmark" label="Complete stop" busy={form.busy} onPress={form.confirm} />
+      {short && !typing && (
+        <Button
+          variant="outline"
+          icon="qr-code"
+          label="Keep scanning"
+          onPress={() => onScan(short)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Sheet visible title="Confirm this stop" onClose={onClose} actions={actions}>
+      {!typing && <CountSummary tallies={talliesOf(stop)} />}
+      {form.needsNote && (
+        <TextField
+          multiline
+          label="Why is the count different?"
+          value={form.note}
+          error={form.noteError}
+          countTo={NOTE_MAX_LENGTH}
+          onChangeText={form.setNote}
+        />
+      )}
+      {!stop.completedAt && (
+        <View className="flex-row items-center gap-2.5">
+          <Icon
+            name={form.silent ? 'notifications-off' : 'notifications'}
+            colour={form.silent ? 'waiting' : 'primary'}
+          />
+          <Text variant="detail" className="flex-1">
+            {form.silent ? 'Silent delivery: the venue gets no notice.' : notice}
+          </Text>
+        </View>
+      )}
+    </Sheet>
+  );
+}

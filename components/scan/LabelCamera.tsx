@@ -1,0 +1,29 @@
+import { CameraView, type BarcodeSettings } from 'expo-camera';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
+
+interface LabelCameraProps {
+  torch: boolean;
+  /** Called again and again while a label is in view. Without it, the camera is only a torch. */
+  onRead?: (text: string) => void;
+  onFail: () => void;
+}
+
+export function LabelCamera({ torch, onRead, onFail }: LabelCameraProps): ReactElement {
+  return (
+    // It overhangs the top, which puts the picture's centre in the frame above the result strip.
+    <View aria-hidden className="absolute inset-x-0 -top-16 bottom-0">
+      <CameraView
+        style={StyleSheet.absoluteFill}
+        facing="back"
+        enableTorch={torch}
+        barcodeScannerSettings={QR_ONLY}
+        // Android's `data` is tidied for display.
+        onBarcodeScanned={onRead && (({ raw, data }) => onRead(raw ?? data))}
+        onMountError={onFail}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { countOf, timeOfDay } from '@/components/format';
+import { Banner } from '@/components/ui/Banner';
+import { refusalFor } from '@/domain/work/runRules';
+import { isOverdue } from '@/domain/work/stopRules';
+import type { RunView, StopView } from '@/domain/work/view';
+
+interface StopNoticesProps {
+  stop: StopView;
+  run: RunView;
+  now: Date;
+  onLogOverdue: () => void;
+}
+
+/** What the driver should know before working at this stop. */
+export function StopNotices({ stop, run, now, onLogOverdue }: StopNoticesProps): ReactElement {
+  const active = run.status === 'active';
+  const uncounted = stop.scans.filter(({ counted }) => !counted).length;
+  return (
+    <>
+      {!active && (
+        <Banner
+          tone={run.status === 'cancelled' ? 'bad' : 'neutral'}
+          message={refusalFor(run).message}
+        />
+      )}
+      {isOverdue(stop, now) && run.status !== 'cancelled' && (
+        <Banner
+          tone="bad"
+          message={`The delivery window ended at ${timeOfDay(stop.windowEnd)}.`}
+          action={active ? { label: 'Log overdue', onPress: onLogOverdue } : undefined}
+        />
+      )}
+      {active && (stop.status === 'problem' || stop.status === 'skipped') && (
+        <Banner tone="neutral" message="You can return to this stop until you finish the run." />
+      )}
+      {uncounted > 0 && (
+        <Banner
+          tone="bad"
+          message={`${countOf(uncounted, 'scan')} did not count. See why below.`}
+        />
+      )}
+      {stop.unsettled.map(({ id, title, rejectReason }) =>
+        rejectReason ? (
+          <Banner key={id} tone="bad" title={`${title}: rejected`} message={rejectReason} />
+        ) : null,
+      )}
+    </>
+  );
+}

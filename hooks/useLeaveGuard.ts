@@ -1,0 +1,23 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
+
+export interface LeaveGuard {
+  asking: boolean;
+  stay: () => void;
+  leave: () => void;
+}
+
+/** Holds a screen open while it has something unsaved, however the driver tries to leave it. */
+export function useLeaveGuard(unsaved: boolean): LeaveGuard {
+  const navigation = useNavigation();
+  const [held, setHeld] = useState<NavigationAction | null>(null);
+  usePreventRemove(unsaved, ({ data }) => setHeld(data.action));
+  return {
+    asking: held !== null,
+    stay: () => setHeld(null),
+    leave() {
+      setHeld(null);
+      if (held) navigation.dispatch(held);
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useDriver } from '@/contexts/DriverContext';
+import type { CodeSource } from '@/domain/kegCodes';
+import {
+  dismissScan,
+  EMPTY_SCAN_LOG,
+  logScan,
+  type RefusedScan,
+  type ScanLog,
+} from '@/domain/work/scanLog';
+import type { ScanResult, ScanTarget } from '@/domain/work/scanResult';
+import { useBusy } from './useBusy';
+import { useLabelGate } from './useLabelGate';
+import { useSubmit } from './useSubmit';
+
+interface ScannerModel extends ScanLog {
+  /** Rises with each tap that moves the rows. */
+  edits: number;
+  undoError: string | null;
+  clearUndoError: () => void;
+  read: (text: string) => void;
+  enter: (text: string) => Promise<ScanResult>;
+  loadAndDeliver: (refused: RefusedScan) => void;
+  dismiss: (refused: RefusedScan) => void;
+  undo: (eventId: string) => void;
+}
+
+export function useScanner(target: ScanTarget): ScannerModel {
+  const { scanner } = useDriver();
+  const [log, setLog] = useState(EMPTY_SCAN_LOG);
+  const [answered, setAnswered] = useState(0);
+  const [, runOffer] = useBusy();
+  const { submit, attempts, error, clearError } = useSubmit();
+
+  // Scans overlap freely: one that waits for the server's opinion does not hold up the next.
+  async function scan(text: string, source: CodeSource): Promise<ScanResult> {
+    const result = await scanner.scan(target, text, source);
+    setLog((before) => logScan(before, { ...result, target }));
+    return result;
+  }
+  const read = useLabelGate((text) => void scan(text, 'camera'));
+
+  function loadAndDeliver({ keg, target: wanted }: RefusedScan): void {
+    if (!keg) return;
+    setAnswered((count) => count + 1);
+    runOffer(async () => {
+      const result = await scanner.loadAndDeliver(wanted, keg);
+      setLog((before) => logScan(before, { ...result, target: wanted }));
+    });
+  }
+
+  function dismiss(refused: RefusedScan): void {
+    setAnswered((count) => count + 1);
+    setLog((before) => dismissScan(before, refused));
+  }
+
+  function undo(eventId: string): void {
+    submit({ action: 'undo', eventId }, () => setLog((before) => ({ ...before, latest: null })));
+  }
+
+  return {
+    ...log,
+    edits: answered + attempts,
+    undoError: error,
+    clearUndoError: clearError,
+    read,
+    enter: (text) => scan(text, 'typed'),
+    loadAndDeliver,
+    dismiss,
+    undo,
+  };
+}
