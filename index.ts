@@ -4,6 +4,7 @@ import { openSettings } from 'expo-linking';
 import { z } from 'zod';
 import { createApp } from '@/app/root';
 import { createRouteMap } from '@/components/map/createRouteMap';
+import { launch } from '@/contexts/launch';
 import { locationDevice } from '@/services/device/expo/locationDevice';
 import { photoDevice } from '@/services/device/expo/photoDevice';
 import { createPortableDevice } from '@/services/device/expo/portableDevice';
@@ -16,15 +17,12 @@ const { apiUrl, mapboxToken } = z
   })
   .parse(Constants.expoConfig?.extra);
 
-registerRootComponent(
-  createApp({
-    device: {
-      ...createPortableDevice(apiUrl),
-      secrets,
-      openSettings,
-      photos: photoDevice,
-      location: locationDevice,
-    },
-    views: { RouteMap: createRouteMap(mapboxToken) },
-  }),
-);
+const launching = launch({
+  ...createPortableDevice(apiUrl),
+  secrets,
+  openSettings,
+  photos: photoDevice,
+  location: locationDevice,
+});
+
+registerRootComponent(createApp({ launching, views: { RouteMap: createRouteMap(mapboxToken) } }));

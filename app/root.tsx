@@ -15,20 +15,18 @@ import { FailureScreen } from '@/components/FailureScreen';
 import { NativeViewsContext, type NativeViews } from '@/components/NativeViewsContext';
 import { AppServicesContext, useAppServices } from '@/contexts/AppServicesContext';
 import { DriverContext } from '@/contexts/DriverContext';
-import { launch, type Device, type Launch } from '@/contexts/launch';
+import type { Launch } from '@/contexts/launch';
 import { fontFiles } from '@/theme/fonts';
 import { palette } from '@/theme/palette';
 
-/** Gives the root component for the phone, or the stand-in for one, that an entry point hands in. */
-export function createApp({
-  device,
-  views,
-}: {
-  device: Device;
+interface AppParts {
+  launching: Launch;
   views: NativeViews;
-}): ComponentType {
+}
+
+/** Gives the root component, built on what an entry point hands in. */
+export function createApp({ launching, views }: AppParts): ComponentType {
   void SplashScreen.preventAutoHideAsync();
-  const launching = launch(device);
 
   return function Kegaroo() {
     return (

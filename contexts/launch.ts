@@ -3,8 +3,6 @@ import { openApp, type AppServices } from '@/services/appServices';
 import type { Device } from '@/services/device/types';
 import type { Readable } from '@/services/store';
 
-export type { Device };
-
 export type Launch = Readable<AppServices | 'opening' | 'failed'>;
 
 /** Opens the services at once, outside React: a background location task mounts no screen. */

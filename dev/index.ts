@@ -1,7 +1,9 @@
 /** The app in a browser: the real adapters where a browser can run them, stand-ins elsewhere. */
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+import { navigationRef } from '@/app/navigation/navigation-ref';
 import { createApp } from '@/app/root';
+import { launch } from '@/contexts/launch';
 import { createPortableDevice } from '@/services/device/expo/portableDevice';
 import { installCanvasCamera } from './camera/canvasCamera';
 import { installQrDecoder } from './camera/qrDecoder';
@@ -20,18 +22,16 @@ const apiUrl = settings.apiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? window.loca
 installQrDecoder();
 const camera = installCanvasCamera(settings.cameraScene);
 window.kegarooCamera = camera;
-if (settings.panel !== false) mountPanel({ apiUrl, camera });
 
-registerRootComponent(
-  createApp({
-    device: {
-      ...createPortableDevice(apiUrl),
-      secrets,
-      openSettings,
-      photos: photoDevice,
-      location: locationDevice,
-      push: pushGateway,
-    },
-    views: { RouteMap },
-  }),
-);
+const device = {
+  ...createPortableDevice(apiUrl),
+  secrets,
+  openSettings,
+  photos: photoDevice,
+  location: locationDevice,
+  push: pushGateway,
+};
+const launching =
+  settings.panel === false ? launch(device) : mountPanel({ device, camera, navigationRef });
+
+registerRootComponent(createApp({ launching, views: { RouteMap } }));

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Header } from '@/components/ui/Header';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { TapShield } from '@/components/ui/TapShield';
 import { OfflineBanner } from './offline-banner';
 import { SyncStatus } from './sync-status';
 
@@ -42,6 +43,7 @@ export function Screen({
   children,
 }: ScreenFrameProps): ReactElement {
   const navigation = useNavigation();
+  const focused = useIsFocused();
   const insets = useSafeAreaInsets();
   const isTab = navigation.getState()?.type === 'tab';
   const actionBar = actions ? <ActionBar>{actions}</ActionBar> : null;
@@ -84,6 +86,7 @@ export function Screen({
       ) : (
         actionBar
       )}
+      {focused && <TapShield />}
     </View>
   );
 }

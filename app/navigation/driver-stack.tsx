@@ -11,6 +11,7 @@ import { ScannerScreen } from '@/app/run/scanner';
 import { StopScreen } from '@/app/run/stop';
 import { palette } from '@/theme/palette';
 import { DriverTabs } from './driver-tabs';
+import { navigationRef } from './navigation-ref';
 import type { StackRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -32,7 +33,7 @@ const theme: Theme = {
 
 export function DriverStack(): ReactElement {
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={DriverTabs} />
         <Stack.Screen name="RunDetail" component={RunDetailScreen} />

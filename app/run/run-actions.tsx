@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { TapShield } from '@/components/ui/TapShield';
 import type { RunView } from '@/domain/work/view';
 import type { RunAction } from '@/hooks/useRunControls';
 import { FinishRunButton } from './finish-run-button';
@@ -11,7 +12,16 @@ interface RunActionsProps {
 }
 
 /** Run Detail's pinned buttons. The bright one is always what the driver does next. */
-export function RunActions({ run, onAct }: RunActionsProps): ReactElement {
+export function RunActions(props: RunActionsProps): ReactElement {
+  return (
+    <>
+      <ButtonsForStatus {...props} />
+      <TapShield key={props.run.status} />
+    </>
+  );
+}
+
+function ButtonsForStatus({ run, onAct }: RunActionsProps): ReactElement {
   const navigation = useNavigation();
   switch (run.status) {
     case 'planned':

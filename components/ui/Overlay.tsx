@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TapShield } from './TapShield';
 
 interface OverlayProps {
   label: string;
@@ -38,6 +39,7 @@ export function Overlay({ label, onClose, placement, children }: OverlayProps): 
             {children}
           </View>
         </KeyboardAvoidingView>
+        <TapShield />
       </View>
     </Modal>
   );
