@@ -38,6 +38,18 @@ CREATE TABLE keg_corrections (
 CREATE INDEX ON keg_corrections (keg_id);
 ALTER TABLE keg_corrections ENABLE ROW LEVEL SECURITY;
 
+-- A driver leaves a keg at a venue of their own, or by Undo at one that they took it from.
+CREATE FUNCTION may_leave_keg_at(keg uuid, venue uuid) RETURNS boolean LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  IF EXISTS (SELECT FROM stops WHERE venue_id = venue) THEN
+    RETURN true;
+  END IF;
+  RETURN EXISTS (SELECT FROM keg_events WHERE keg_id = keg AND from_venue_id = venue);
+END $$;
+
+CREATE POLICY known_venue ON kegs AS RESTRICTIVE FOR UPDATE USING (true)
+  WITH CHECK (current_venue_id IS NULL OR may_leave_keg_at(id, current_venue_id));
+
 -- Foreign keys ignore row rules, so a new row must show that the driver can see its parents.
 ALTER TABLE keg_events ENABLE ROW LEVEL SECURITY;
 CREATE POLICY own_events ON keg_events USING (
@@ -45,18 +57,12 @@ CREATE POLICY own_events ON keg_events USING (
   AND EXISTS (SELECT FROM runs WHERE runs.id = keg_events.run_id)
 );
 CREATE POLICY own_parents ON keg_events AS RESTRICTIVE FOR INSERT WITH CHECK (
-  EXISTS (SELECT FROM kegs WHERE kegs.id = keg_events.keg_id)
-  AND (stop_id IS NULL OR run_id = (SELECT run_id FROM stops WHERE stops.id = keg_events.stop_id))
+  (stop_id IS NULL OR run_id = (SELECT run_id FROM stops WHERE stops.id = keg_events.stop_id))
+  AND (
+    SELECT from_venue_id IS NULL OR from_venue_id = current_venue_id
+      OR may_leave_keg_at(keg_id, from_venue_id)
+    FROM kegs WHERE kegs.id = keg_events.keg_id
+  )
 );
 CALL grant_to_drivers('SELECT, INSERT, UPDATE (undone_at) ON keg_events');
 CALL grant_to_drivers('USAGE ON SEQUENCE keg_trail_order');
-
--- A driver leaves a keg at a venue of their own, or by Undo at the one that they took it from.
-CREATE POLICY known_venue ON kegs AS RESTRICTIVE FOR UPDATE USING (true) WITH CHECK (
-  current_venue_id IS NULL
-  OR EXISTS (SELECT FROM stops WHERE stops.venue_id = kegs.current_venue_id)
-  OR EXISTS (
-    SELECT FROM keg_events e
-    WHERE e.keg_id = kegs.id AND e.from_venue_id = kegs.current_venue_id AND e.undone_at IS NOT NULL
-  )
-);

@@ -66,8 +66,8 @@ export async function saveChanges(db: Queryable, changes: Changes[]): Promise<vo
   await Promise.all([
     update(updateRuns, all('run')),
     update(updateStops, all('stop')),
+    // Before the kegs move, since a row rule checks where each event says that its keg was.
     insert(insertEvents, scanned),
-    // Before the kegs, whose row rule looks for the undone event.
     update(undoEvents, undone),
     update(updateKegs, all('keg')),
     insert(insertIssues, all('issue')),

@@ -137,6 +137,9 @@ describe.each([
     const loaded = make.load(run, keg);
     const unloaded = make.unload(run, keg);
     await accept(loaded, unloaded, make.undo(unloaded), make.undo(loaded));
+    const [again, onceMore] = [make.load(run, keg), make.load(run, keg)];
+    await accept(again);
+    await accept(make.undo(again), onceMore, make.undo(onceMore));
     expect(await placeOf(keg)).toEqual({ state: 'at_venue', venue: venue.id });
   });
 
