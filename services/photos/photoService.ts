@@ -69,7 +69,10 @@ export async function openPhotos(core: DriverCore, work: WorkService): Promise<P
     nudge();
   });
   const stopWatchingWork = work.view.subscribe(() => {
-    if (album.pending().some(({ payload }) => payload.target.kind === 'issue')) nudge();
+    const waiting = album.pending().filter(({ payload }) => payload.target.kind === 'issue');
+    // Each is asked about at once, so that its problem is seen saved before its run can leave.
+    const statuses = waiting.map(({ payload }) => issues.statusFor(payload.target));
+    if (statuses.some(({ syncState }) => syncState !== 'pending')) nudge();
   });
 
   async function retryNow(): Promise<void> {

@@ -46,6 +46,16 @@ export async function startPhotoScenes() {
           return fault;
         };
       },
+      /** Makes the run an old one, and waits until it has left the phone. */
+      async retireRun() {
+        await phone.driver.work.retryNow();
+        await rows(`UPDATE runs SET date = date - 3, status = 'cancelled' WHERE id = $1`, [
+          morning.run.id,
+        ]);
+        await expect
+          .poll(() => phone.driver.work.refresh().then(() => phone.view.runs.size))
+          .toBe(0);
+      },
       /** The driver's live photos in order of arrival, each checked to have one whole file. */
       async stored() {
         const photos = await rows(

@@ -80,3 +80,30 @@ export async function postPhoto(client: ServerClient, fields: object, given?: Bu
   form.append('photo', new File([bytes], 'photo.jpg', { type: 'image/jpeg' }));
   return client.post('/photos', form);
 }
+
+export const TUS_HEADERS = {
+  'tus-resumable': '1.0.0',
+  'content-type': 'application/offset+octet-stream',
+};
+
+export function startUpload(client: ServerClient, id: string, length: number, firstBytes?: Buffer) {
+  const headers = {
+    ...TUS_HEADERS,
+    'upload-length': `${length}`,
+    'upload-metadata': `id ${btoa(id)}`,
+  };
+  return client.post('/photo-uploads', firstBytes, headers);
+}
+
+/** As `postPhoto`, by resumable upload. Gives the answer of the step that it ended at. */
+export async function uploadPhoto(client: ServerClient, given: object, givenBytes?: Buffer) {
+  const bytes = givenBytes ?? (await makeJpeg());
+  const fields = photoFields(bytes, given);
+  const created = await startUpload(client, fields.id, bytes.length);
+  const { status, body } = created;
+  if (status !== 201)
+    return { ...created, body: Buffer.isBuffer(body) ? JSON.parse(`${body}`) : body };
+  const path = created.headers.get('location')!;
+  await client.request('PATCH', path, bytes, { ...TUS_HEADERS, 'upload-offset': '0' });
+  return client.post(`${path}/finish`, fields);
+}
