@@ -15,8 +15,6 @@ export const messageSchema = z.object({
   clientId: z.string().nullable(),
   body: z.string(),
   photoPath: z.string().nullable(),
-  /** For `GET /photos/:id`. Null if the photo is no longer there. */
-  photoId: z.string().nullable(),
   sentAt: z.string(),
 });
 export type Message = z.infer<typeof messageSchema>;

@@ -12,8 +12,8 @@ export interface ThreadRow {
   key: string;
   mine: boolean;
   body: string;
-  /** The id is null if the photo is no longer on the server. */
-  photo: { id: string | null } | null;
+  /** Its photo's path on the server, or its id on this phone. */
+  photo: string | null;
   at: string;
   state: MessageState;
   failReason: string | null;
@@ -51,7 +51,7 @@ function savedRow(message: Message, driverId: string): ThreadRow {
     key: (mine && message.clientId) || message.id,
     mine,
     body: message.body,
-    photo: message.photoPath ? { id: message.photoId } : null,
+    photo: message.photoPath,
     at: message.sentAt,
     state: 'sent',
     failReason: null,
@@ -64,7 +64,7 @@ function writtenRow(item: OutgoingItem): ThreadRow {
     key: item.id,
     mine: true,
     body,
-    photo: photo && { id: item.id },
+    photo: photo && item.id,
     at: sentAt ?? writtenAt,
     state: messageStateOf(item),
     failReason: item.rejectReason,
@@ -79,7 +79,9 @@ export function threadRows(
 ): ThreadRow[] {
   const saved = thread?.messages.map((message) => savedRow(message, driverId)) ?? [];
   const savedKeys = new Set(saved.map(({ key }) => key));
-  const rows = [...saved, ...written.filter(({ id }) => !savedKeys.has(id)).map(writtenRow)];
+  const isInThread = ({ id, payload: { sentAt } }: OutgoingItem): boolean =>
+    sentAt ? sentAt <= (newestIn(thread) ?? '') : savedKeys.has(id);
+  const rows = [...saved, ...written.filter((item) => !isInThread(item)).map(writtenRow)];
   const settled = rows.filter(({ state }) => state !== 'queued');
   settled.sort((a, b) => (a.at < b.at ? -1 : Number(a.at > b.at)));
   return [...settled, ...rows.filter(({ state }) => state === 'queued')].reverse();

@@ -8,11 +8,11 @@ import {
 import type { Queryable } from '@/server/db/pool';
 import { statement } from '@/server/db/statement';
 import { ApiError } from '@/server/http/apiError';
+import { isOwnChatPhoto } from '@/server/photos/rows';
 import { lockConversation } from './conversations';
 
 const MESSAGE_COLUMNS = `id, conversation_id AS "conversationId", sender_id AS "senderId",
-  client_id AS "clientId", body, photo_path AS "photoPath", sent_at AS "sentAt",
-  (SELECT id FROM photos WHERE storage_path = photo_path AND removed_at IS NULL) AS "photoId"`;
+  client_id AS "clientId", body, photo_path AS "photoPath", sent_at AS "sentAt"`;
 
 const readAfter = statement<Message>(`
   SELECT ${MESSAGE_COLUMNS} FROM messages WHERE conversation_id = $1 AND sent_at > $2
@@ -24,10 +24,6 @@ const readBefore = statement<Message>(`
 
 const readSentBefore = statement<Message>(
   `SELECT ${MESSAGE_COLUMNS} FROM messages WHERE sender_id = $1 AND client_id = $2`,
-);
-
-const readOwnPhoto = statement(
-  'SELECT FROM photos WHERE driver_id = $1 AND storage_path = $2 AND removed_at IS NULL',
 );
 
 const insert = statement<Pick<Message, 'sentAt'>>(`
@@ -61,7 +57,7 @@ export async function saveMessage(
     earlier.photoPath === photoPath;
   if (isRepeat) return earlier.sentAt;
 
-  if (photoPath && (await readOwnPhoto(db, driverId, photoPath)).length === 0) {
+  if (photoPath && !(await isOwnChatPhoto(db, conversationId, photoPath))) {
     throw new ApiError('unknown_photo');
   }
   const [saved] = await insert(db, conversationId, driverId, clientId, body, photoPath);

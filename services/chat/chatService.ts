@@ -18,7 +18,7 @@ export interface ChatService
   extends
     Lane,
     Pick<Inbox, 'conversations' | 'receipts' | 'markRead'>,
-    Pick<Composer, 'outgoing' | 'drafts' | 'setDraft' | 'send'> {
+    Pick<Composer, 'outgoing' | 'drafts' | 'setDraft' | 'send' | 'sendDraft'> {
   threads: Threads['byConversation'];
   /** Why the last download failed, or null if it didn't. */
   downloadError: Readable<string | null>;
@@ -101,6 +101,7 @@ export async function openChat(
     drafts: composer.drafts,
     setDraft: composer.setDraft,
     send: composer.send,
+    sendDraft: composer.sendDraft,
     dismiss: composer.dismiss,
     discard: composer.discard,
     threads: threads.byConversation,

@@ -12,6 +12,7 @@ import type { PhotoService } from '@/services/photos/photoService';
 import { openSavedStore } from '@/services/storage/savedStore';
 import type { Readable } from '@/services/store';
 import type { Inbox } from './inbox';
+import { followPhotos } from './photoMessages';
 import type { IsFiled } from './threads';
 
 const FAILED_KEPT_MS = 30 * 24 * 60 * 60_000;
@@ -28,6 +29,8 @@ export interface Composer extends Omit<Lane, 'retryNow'> {
   setDraft(conversationId: string, text: string): void;
   /** Gives what went wrong, or null once the message is on disk. It never waits for signal. */
   send(conversationId: string, text: string): Promise<string | null>;
+  /** The same for the draft, which is put back if it can't be sent. */
+  sendDraft(conversationId: string): Promise<string | null>;
   /** Drops what its thread now holds, and old failures that the driver has read. */
   clearOut(isFiled: IsFiled): Promise<void>;
 }
@@ -35,10 +38,11 @@ export interface Composer extends Omit<Lane, 'retryNow'> {
 export async function openComposer(
   { database, driverId, cache, clock, device }: DriverCore,
   inbox: Inbox,
-  _photos: PhotoService,
+  photos: PhotoService,
 ): Promise<Composer> {
   const queue = await openQueue<Outgoing>(database, driverId, 'messages');
   const drafts = await openSavedStore<Drafts>(cache, 'messageDrafts', {});
+  const stopFollowing = await followPhotos(photos, queue);
 
   const describe = ({ id, payload, rejectReason }: OutgoingItem): UnsyncedItem => ({
     id,
@@ -53,33 +57,60 @@ export async function openComposer(
   const unsynced = createStore(listUnsynced);
   queue.items.subscribe(() => unsynced.setState(listUnsynced(), true));
 
+  const draftOf = (conversationId: string): string => drafts.getState()[conversationId] ?? '';
+
+  function setDraft(conversationId: string, text: string): void {
+    const { [conversationId]: _replaced, ...others } = drafts.getState();
+    drafts.setState(text ? { ...others, [conversationId]: text } : others, true);
+  }
+
+  async function send(conversationId: string, text: string): Promise<string | null> {
+    const { data: body, error } = typedBody.safeParse(text);
+    if (error) return invalidInput(error).message;
+    const writtenAt = clock.now().toISOString();
+    const payload = { conversationId, body, photo: null, writtenAt, sentAt: null };
+    return queue.add([{ id: device.newId(), payload }]).then(() => null, explain);
+  }
+
+  // Dropping such a message would have its photo make another.
+  const hasPhotoHere = ({ id }: OutgoingItem): boolean =>
+    photos.all.getState().some((photo) => photo.id === id);
+
+  function isSpent({ dismissed, payload }: OutgoingItem, isFiled: IsFiled): boolean {
+    if (payload.sentAt) return isFiled(payload.conversationId, payload.sentAt);
+    return dismissed && clock.now().getTime() - Date.parse(payload.writtenAt) > FAILED_KEPT_MS;
+  }
+
   return {
     queue,
     outgoing: queue.items,
     unsynced,
     drafts,
-    setDraft(conversationId, text) {
-      const { [conversationId]: _replaced, ...others } = drafts.getState();
-      drafts.setState(text ? { ...others, [conversationId]: text } : others, true);
+    setDraft,
+    send,
+    async sendDraft(conversationId) {
+      const text = draftOf(conversationId);
+      if (!text) return null;
+      // At once, so that a second tap finds nothing to send and the next words start afresh.
+      setDraft(conversationId, '');
+      const problem = await send(conversationId, text);
+      if (problem) setDraft(conversationId, text + draftOf(conversationId));
+      return problem;
     },
-    async send(conversationId, text) {
-      const { data: body, error } = typedBody.safeParse(text);
-      if (error) return invalidInput(error).message;
-      const writtenAt = clock.now().toISOString();
-      const payload = { conversationId, body, photo: null, writtenAt, sentAt: null };
-      return queue.add([{ id: device.newId(), payload }]).then(() => null, explain);
-    },
-    clearOut: (isFiled) =>
-      queue.remove(({ dismissed, payload: { conversationId, sentAt, writtenAt } }) =>
-        sentAt
-          ? isFiled(conversationId, sentAt)
-          : dismissed && clock.now().getTime() - Date.parse(writtenAt) > FAILED_KEPT_MS,
-      ),
+    clearOut: (isFiled) => queue.remove((item) => isSpent(item, isFiled) && !hasPhotoHere(item)),
     async dismiss(id) {
       const item = queue.items.getState().find((queued) => queued.id === id);
-      if (item?.syncState === 'rejected') await queue.update([{ id, dismissed: true }]);
+      if (item?.syncState !== 'rejected') return;
+      await Promise.all([queue.update([{ id, dismissed: true }]), photos.dismiss(id)]);
     },
-    stop: drafts.close,
-    discard: () => queue.remove(({ syncState }) => syncState !== 'synced'),
+    stop() {
+      stopFollowing();
+      return drafts.close();
+    },
+    async discard() {
+      const unsent = queue.items.getState().filter(({ syncState }) => syncState !== 'synced');
+      for (const { id } of unsent.filter(hasPhotoHere)) await photos.release(id);
+      await queue.remove(({ syncState }) => syncState !== 'synced');
+    },
   };
 }

@@ -35,10 +35,16 @@ export interface HistoryService {
   loadMore(): Promise<string | null>;
 }
 
+export function hasWorkWaiting({ unsynced }: WorkView): boolean {
+  return unsynced.some(({ rejectReason }) => rejectReason === null);
+}
+
 /** The runs that have finished, once the server has all of the driver's work. */
-function settledFinishes({ runs, unsynced }: WorkView): string | null {
-  if (unsynced.some(({ rejectReason }) => rejectReason === null)) return null;
-  return [...runs.values()].flatMap(({ id, status }) => (status === 'completed' ? id : [])).join();
+function settledFinishes(view: WorkView): string | null {
+  if (hasWorkWaiting(view)) return null;
+  return [...view.runs.values()]
+    .flatMap(({ id, status }) => (status === 'completed' ? id : []))
+    .join();
 }
 
 export function createHistory(
