@@ -1,11 +1,12 @@
 /** Staff know things by name, and no two people or programs type a name quite alike. */
+import { stripVTControlCharacters } from 'node:util';
 import { refuse } from './errors';
 
 const INVISIBLE = /[\u00ad\u200b\u2060\ufeff\p{Bidi_Control}]/gu;
 
 /** The form in which text is kept: on one line, singly spaced, with accents composed. */
 export function tidy(text: string): string {
-  return text
+  return stripVTControlCharacters(text)
     .replace(INVISIBLE, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
@@ -20,11 +21,11 @@ export function plainPunctuation(text: string): string {
     .replace(/[\p{Pd}−]/gu, '-');
 }
 
-/** The form in which names are compared: "CAFE O’BRIEN" is "Café O'Brien". */
+/** The form in which names are compared: "CAFE O’BRIEN" is "Café O'Brien", and "St." is "St". */
 export function nameKey(name: string): string {
   return plainPunctuation(tidy(name))
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\u0300-\u036f]|\.(?= |$)/g, '')
     .toLowerCase();
 }
 

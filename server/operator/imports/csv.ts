@@ -3,18 +3,24 @@ import { CsvError, parse } from 'csv-parse/sync';
 import { OperatorError } from '@/server/operator/errors';
 import { tidy } from '@/server/operator/names';
 import { counted } from '@/server/operator/wording';
-import { ImportError, problemAt, type Place } from './outcome';
+import type { Place } from './outcome';
 
 export const FILE_MAX_BYTES = 20_000_000;
-export const ROWS_MAX = 100_000;
-/** The headings must come within this many rows that hold anything. */
-export const PREAMBLE_MAX_ROWS = 30;
+export const LINE_MAX_LENGTH = 20_000;
 
 const SAVE_AS = 'In Excel, choose Save As and then "CSV UTF-8".';
-const STRAY_QUOTE = 'A cell opens with a quote mark (") but does not end with one.';
+const LONG_LINE = new RegExp(`(?<![^\\n])[^\\n]{${LINE_MAX_LENGTH + 1}}`);
+// Excel saves a million of these once somebody has formatted a whole column.
+const EMPTY_ROW = /^[,;|\t ]+$/gm;
 
 export type Csv = string | Uint8Array;
 export type CsvRow = Place & { cells: string[] };
+
+export interface CsvRows {
+  rows: CsvRow[];
+  /** The first row with a quote mark that is never closed. Nothing from there on can be trusted. */
+  openQuote?: Place;
+}
 
 const lineBreaksIn = (text: string) => (text.includes('\n') ? text.split('\n').length - 1 : 0);
 
@@ -26,66 +32,65 @@ export function textOf(csv: Csv): string {
   if (text.startsWith('PK\x03\x04')) {
     throw new OperatorError(`The file is a workbook (such as .xlsx), not CSV. ${SAVE_AS}`);
   }
-  const unreadable = text.search(/[\0\ufffd]/);
-  if (unreadable >= 0) {
-    const line = lineBreaksIn(text.slice(0, unreadable)) + 1;
-    throw new OperatorError(
-      `Line ${line} is not UTF-8 text, as happens with Excel’s plain "CSV" (Windows-1252), "Unicode Text" (UTF-16) and .xls files. ${SAVE_AS}`,
-    );
-  }
-  return text;
+
+  const forbid = (pattern: RegExp, cause: string) => {
+    const at = text.search(pattern);
+    if (at >= 0) throw new OperatorError(`Line ${lineBreaksIn(text.slice(0, at)) + 1} ${cause}`);
+  };
+  forbid(
+    /[\0\ufffd]/,
+    `is not UTF-8 text, as happens with Excel’s plain "CSV" (Windows-1252), "Unicode Text" (UTF-16) and .xls files. ${SAVE_AS}`,
+  );
+  forbid(LONG_LINE, `is longer than ${counted(LINE_MAX_LENGTH, 'character')}.`);
+  return text.replace(EMPTY_ROW, '');
 }
 
-/** Leaves out empty rows, and stops after `limit` others. */
-export function rowsOf(text: string, delimiter: string, limit: number): CsvRow[] {
-  const { rows, fault } = parseRows(text, delimiter, limit);
-  if (fault) throw new ImportError([problemAt(fault, STRAY_QUOTE)]);
-  return rows;
-}
-
-/** The rows before any fault, which under the wrong delimiter says nothing against the file. */
-export function openingRows(text: string, delimiter: string): CsvRow[] {
-  return parseRows(text, delimiter, PREAMBLE_MAX_ROWS).rows;
-}
-
-export function tooManyRows(): OperatorError {
-  return new OperatorError(`The file has over ${counted(ROWS_MAX, 'row')}. Import it in parts.`);
-}
-
-function parseRows(text: string, delimiter: string, to: number): { rows: CsvRow[]; fault?: Place } {
-  const rows: CsvRow[] = [];
-  let breaksInCells = 0;
+/** Starts at `from`, leaves out empty rows, and stops after `limit` others. */
+export function rowsOf(
+  text: string,
+  delimiter: string,
+  limit: number,
+  from: Place = { line: 1, spreadsheetRow: 1 },
+): CsvRows {
+  const linesAbove = text.split('\n', from.line - 1);
+  const rest = text.slice(linesAbove.reduce((length, line) => length + line.length + 1, 0));
+  const found: CsvRows = { rows: [] };
   let linesRead = 0;
-  const placeOf = (line: number) => ({ line, spreadsheetRow: line - breaksInCells });
-  let fault: Place | undefined;
+  let breaksInCells = 0;
+  const placeAfter = (lines: number) => ({
+    line: from.line + lines,
+    spreadsheetRow: from.spreadsheetRow + lines - breaksInCells,
+  });
 
   try {
-    parse(text, {
+    parse(rest, {
       delimiter,
-      to,
+      to: limit,
       record_delimiter: '\n',
+      max_record_size: 4 * LINE_MAX_LENGTH,
       relax_column_count: true,
       // For a name that was typed by hand, such as Joe's 12" Pizza.
       relax_quotes: true,
       skip_empty_lines: true,
-      skip_records_with_empty_values: true,
       trim: true,
-      on_record: (cells: string[], progress) => {
+      on_record: (cells: string[], { lines }) => {
         const breaks = cells.reduce((sum, cell) => sum + lineBreaksIn(cell), 0);
-        const place = placeOf(progress.lines - breaks);
-        if (breaks > 0 && cells.some((cell) => swallowedRows(cell, delimiter))) fault ??= place;
-        rows.push({ ...place, cells: cells.map(cellText) });
+        const place = placeAfter(lines - 1 - breaks);
+        if (cells.some((cell) => swallowedRows(cell, delimiter))) found.openQuote ??= place;
+        found.rows.push({ ...place, cells: cells.map(cellText) });
         breaksInCells += breaks;
-        linesRead = progress.lines;
+        linesRead = lines;
         return cells;
       },
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    const below = text.split('\n').slice(linesRead);
-    fault ??= placeOf(linesRead + 1 + below.findIndex((line) => line.includes('"')));
+    const quoteLine = rest
+      .split('\n')
+      .findIndex((line, at) => at >= linesRead && line.includes('"'));
+    found.openQuote ??= placeAfter(quoteLine);
   }
-  return { rows, fault };
+  return found;
 }
 
 /** An unclosed quote mark runs on to the next one, which may be rows further down. */
@@ -95,5 +100,5 @@ function swallowedRows(cell: string, delimiter: string): boolean {
 
 /** Some programs write ="007", or '007, to keep Excel from reading a number. */
 function cellText(cell: string): string {
-  return tidy(cell).replace(/^="(.*)"$|^'([-+]?\d[\d.,:/-]*)$/, '$1$2');
+  return cell && tidy(cell).replace(/^="(.*)"$|^'([-+]?\d[\d.,:/-]*)$/, '$1$2');
 }

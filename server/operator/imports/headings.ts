@@ -1,10 +1,11 @@
 /** Finds the row of headings, and which of the file's columns is which. */
 import { OperatorError, quoted } from '@/server/operator/errors';
 import { nameKey } from '@/server/operator/names';
-import { openingRows, type CsvRow } from './csv';
+import { rowsOf, type CsvRow } from './csv';
 import { ImportError, problemAt } from './outcome';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const ROWS_SEARCHED = 30;
 const HINT = /[([](optional|required|l|litres|kegs|dd?\/mm?\/y+|hh?:mm)[)\]]$/;
 
 export interface Heading {
@@ -15,8 +16,6 @@ export interface Heading {
 
 export interface Header extends CsvRow {
   delimiter: string;
-  /** How many rows with something in them stand above it. */
-  rowsAbove: number;
 }
 
 function headingKey(text: string): string {
@@ -29,9 +28,9 @@ function headingKey(text: string): string {
 export function findHeader(text: string, headings: Heading[]): Header {
   const known = new Set(headings.flatMap(({ names }) => names.map(headingKey)));
   const candidates = DELIMITERS.flatMap((delimiter) =>
-    openingRows(text, delimiter).map((row, rowsAbove) => ({
-      header: { ...row, delimiter, rowsAbove },
-      score: row.cells.filter((cell) => known.has(headingKey(cell))).length,
+    rowsOf(text, delimiter, ROWS_SEARCHED).rows.map((row) => ({
+      header: { ...row, delimiter },
+      score: row.cells.filter((cell) => cell && known.has(headingKey(cell))).length,
     })),
   );
   const [best] = candidates.sort((a, b) => b.score - a.score);

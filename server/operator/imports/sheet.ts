@@ -1,14 +1,17 @@
 /** Reads a file by a table of columns, and gathers every row's faults instead of stopping at one. */
 import { OperatorError, quoted, refuse } from '@/server/operator/errors';
-import { rowsOf, ROWS_MAX, textOf, tooManyRows, type Csv, type CsvRow } from './csv';
+import { counted } from '@/server/operator/wording';
+import { rowsOf, textOf, type Csv, type CsvRow } from './csv';
 import { findHeader, locateColumns, type Header, type Heading } from './headings';
-import { problemAt, type Place, type Problem } from './outcome';
+import { ImportError, problemAt, type Place, type Problem } from './outcome';
+
+export const ROWS_MAX = 100_000;
 
 const BLANK = /^(\p{Pd}*|n\/a|nil|none|null)$/iu;
 const EXCEL_ERROR = /^#(#+|N\/A|[A-Z/0]+[!?])$/;
 const TOTAL_LABEL =
   /^((grand |sub-? ?)?totals?( (kegs|litres|venues|stops|runs|rows))?|sum|count|.+ total):?( ?\d+( \w+)?)?$/i;
-const TOTAL_FIGURE = /^([\d.,]+( ?(l|litres|kegs|venues|stops))?)?$/i;
+const TOTAL_FIGURE = /^(-?[\d.,]+( ?(l|litres|kegs|venues|stops))?)?$/i;
 
 export interface Column<Value> extends Heading {
   read: (text: string) => Value;
@@ -111,12 +114,17 @@ export function readSheet<Table extends Columns>(
 }
 
 function rowsBelow(header: Header, text: string): CsvRow[] {
-  const start = header.rowsAbove + 1;
-  const rows = rowsOf(text, header.delimiter, start + ROWS_MAX + 1).slice(start);
-  if (rows.length > ROWS_MAX) throw tooManyRows();
-  // Sheets that were pasted together repeat their headings.
+  const { rows, openQuote } = rowsOf(text, header.delimiter, ROWS_MAX + 2, header);
+  if (openQuote) {
+    const cause = 'A cell opens with a quote mark (") but does not end with one.';
+    throw new ImportError([problemAt(openQuote, cause)]);
+  }
+  if (rows.length - 1 > ROWS_MAX) {
+    throw new OperatorError(`The file has over ${counted(ROWS_MAX, 'row')}. Import it in parts.`);
+  }
+  // This drops the headings wherever they stand, since sheets that were pasted together repeat them.
   const body = rows.filter(({ cells }) =>
-    cells.some((cell, at) => cell && cell !== header.cells[at]),
+    cells.some((cell, at) => !BLANK.test(cell) && cell !== header.cells[at]),
   );
   if (body.length === 0) throw new OperatorError('The file has headings but no rows.');
   return body;

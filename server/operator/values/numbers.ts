@@ -10,12 +10,17 @@ const STOP_NUMBER_MAX = 1_000_000;
 const isSouthing = (degrees: number) => degrees >= 9 && degrees <= 55;
 const isEasting = (degrees: number) => degrees >= 96 && degrees <= 168;
 
-const DECIMAL_DEGREES = /^(\d{1,3}(?:\.\d+)?) ?[°º]?$/;
-const DEGREES_MINUTES_SECONDS =
-  /^(\d{1,3})[°º] ?([0-5]?\d(?:\.\d+)?)'(?: ?([0-5]?\d(?:\.\d+)?)")?$/;
+const DECIMAL_DEGREES = /^(\d{1,3}(?:\.\d+)?) ?°?$/;
+const DEGREES_MINUTES_SECONDS = /^(\d{1,3})° ?([0-5]?\d(?:\.\d+)?)'(?: ?([0-5]?\d(?:\.\d+)?)")?$/;
+const SCIENTIFIC = /^-?\d(?:[.,](\d+))?E\+\d\d?$/i;
+
+function plainFigures(typed: string): string {
+  const text = plainPunctuation(typed).replace('º', '°').normalize('NFKC');
+  return SCIENTIFIC.test(text) ? String(Number(text.replace(',', '.'))) : text;
+}
 
 function wholeNumber(typed: string, unit: RegExp, min: number, max: number, what: string): number {
-  const digits = typed.replace(unit, '');
+  const digits = plainFigures(typed).replace(unit, '');
   if (/^\d{1,3}[.,]\d{3}$/.test(digits)) {
     refuse(typed, 'could be thousands or a decimal. Write it with no point or comma.');
   }
@@ -44,7 +49,11 @@ export function readLitres(typed: string): number {
 
 /** Reads -37.8136, -37,8136, 37.8136° S and 37°48'49"S alike. */
 function readDegrees(typed: string, example: string): number {
-  const text = plainPunctuation(typed)
+  const [scientific, decimals = ''] = SCIENTIFIC.exec(typed) ?? [];
+  if (scientific && decimals.length < 5) {
+    refuse(typed, 'was rounded by Excel. Format the column as General and save again.');
+  }
+  const text = plainFigures(typed)
     .replace(/^\((.+)\)$/, '-$1')
     .replace(',', '.');
   const [, before = '', figure = '', after = ''] = /^([-+nsew]?) ?(.*?) ?([-nsew]?)$/i.exec(text)!;

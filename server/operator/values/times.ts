@@ -12,7 +12,7 @@ const ADVICE = 'Write it as 6:30 am or 06:30.';
 
 /** Gives the minutes past midnight. A time with no am or pm is on the 24-hour clock. */
 export function readTime(typed: string): number {
-  const text = typed.toLowerCase();
+  const text = typed.normalize('NFKC').toLowerCase();
   const named = IN_WORDS.get(text.replace(/^12 ?/, ''));
   if (named !== undefined) return named;
 
