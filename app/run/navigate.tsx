@@ -1,7 +1,67 @@
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { Screen } from '@/app/frame/screen';
 import type { ScreenProps } from '@/app/navigation/routes';
+import { MapPanel } from '@/components/map/MapPanel';
+import { Destination } from '@/components/navigate/Destination';
+import { DirectionsPanel } from '@/components/navigate/DirectionsPanel';
+import { NowhereToGo } from '@/components/navigate/NowhereToGo';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { useDirections } from '@/hooks/useDirections';
+import { useNow } from '@/hooks/useNow';
+import { TrackingBanner } from './tracking-banner';
 
-export function NavigateScreen(_: ScreenProps<'Navigate'>): ReactElement {
-  return <Screen title="Navigate" />;
+export function NavigateScreen({ route, navigation }: ScreenProps<'Navigate'>): ReactElement {
+  const { runId } = route.params;
+  const openStop = (stopId: string): void => navigation.replace('Stop', { stopId });
+  const { run, leg, error, retrying, retry, arrive, openInMaps } = useDirections(runId, openStop);
+  const now = useNow();
+
+  if (!run || !leg) {
+    return (
+      <Screen
+        title="Navigate"
+        actions={<Button label="Back to the run" onPress={navigation.goBack} className="grow" />}
+      >
+        <NowhereToGo status={run?.status} />
+      </Screen>
+    );
+  }
+
+  const { stop, driver, directions, isThere } = leg;
+  return (
+    <Screen
+      title="Navigate"
+      subtitle={`Stop ${stop.position} of ${run.stops.length}`}
+      body="fixed"
+      offlineBanner={false}
+      actions={
+        <>
+          <Button
+            variant="outline"
+            icon="map"
+            label="Open in Maps"
+            onPress={() => openInMaps(stop)}
+            className="grow"
+          />
+          <Button icon="location" label="Arrived" onPress={() => arrive(stop)} className="grow" />
+        </>
+      }
+    >
+      <MapPanel
+        driver={driver}
+        stop={stop}
+        openStops={run.openStops}
+        polyline={directions.route?.polyline}
+      />
+      <ScrollView tabIndex={0} className="flex-1" contentContainerClassName="grow gap-3 p-4">
+        <Destination stop={stop} now={now} />
+        <TrackingBanner runId={runId} />
+        {isThere && <Banner tone="good" message="You’re here. Tap Arrived to open the stop." />}
+        <DirectionsPanel {...directions} retrying={retrying} onRetry={retry} />
+      </ScrollView>
+      {error && <Banner tone="bad" message={error} className="mx-4 my-2" />}
+    </Screen>
+  );
 }
