@@ -31,6 +31,7 @@ export function isRejection(error: unknown): error is ApiError {
 
 /** A failure in a driver's words. What is not the server's or the link's is the phone's storage. */
 export function explain(error: unknown): string {
-  const known = error instanceof ApiError || error instanceof NoAnswerError;
-  return known ? error.message : refusal('not_saved').message;
+  if (error instanceof ApiError || error instanceof NoAnswerError) return error.message;
+  console.warn(error);
+  return refusal('not_saved').message;
 }
