@@ -50,9 +50,11 @@ export async function openPhotos(core: DriverCore, work: WorkService): Promise<P
     return compressNext();
   }
 
-  function isSpent({ payload: { settledAt, target } }: PhotoItem): boolean {
-    if (target.kind !== 'chat' && work.view.getState().stops.has(target.stopId)) return false;
-    return settledAt !== null && dayjs(clock.now()).diff(settledAt, 'day') >= KEPT_DAYS;
+  function isSpent({ syncState, payload: { settledAt, target } }: PhotoItem): boolean {
+    if (!settledAt) return false;
+    const isOld = dayjs(clock.now()).diff(settledAt, 'day') >= KEPT_DAYS;
+    if (target.kind === 'chat') return isOld;
+    return !work.view.getState().stops.has(target.stopId) && (syncState === 'synced' || isOld);
   }
 
   const fileWork = new Mutex();

@@ -25,7 +25,7 @@ function errorFrom(response: HttpResponse | null | undefined): Error {
   }
 }
 
-/** One try at sending the rest of a file. The photo lane does the retrying. */
+/** Sends the rest of a file. It fails once it gains no ground, and leaves backing off to the lane. */
 export function transferRest({
   apiUrl,
   accessToken,
@@ -47,7 +47,8 @@ export function transferRest({
       headers: { Authorization: `Bearer ${accessToken}` },
       uploadDataDuringCreation: true,
       storeFingerprintForResuming: false,
-      retryDelays: null,
+      // tus resumes at once for as long as each try gains ground. A cut creation it would start anew.
+      retryDelays: resume ? [0] : null,
       // tus overlooks an abort that comes while it is opening the file.
       onBeforeRequest() {
         if (stall === null) throw new NoAnswerError();

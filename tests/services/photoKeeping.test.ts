@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { act, workStop } from '@/tests/support/driving';
 import { createDriver } from '@/tests/support/fixtures';
-import { filesIn, photosOn } from '@/tests/support/photos';
+import { filesIn, photosOn, pickupAt } from '@/tests/support/photos';
 import { carriesPhoto, isMultipart, startPhotoScenes } from '@/tests/support/photoScene';
 
 const { server, createScene } = await startPhotoScenes();
@@ -92,22 +93,24 @@ test('signing out waits for a photo, and discarding deletes its files', async ()
   expect(states()).toEqual([]);
 });
 
-test('an uploaded photo leaves the phone a week on, once its run has; a waiting one never', async () => {
+test('an uploaded photo leaves with its run, a dismissed one a week later, a waiting one never', async () => {
   const { phone, take, states, copies, retireRun } = await createScene();
-  await take();
-  await expect.poll(states).toEqual(['uploaded']);
+  const uploaded = await take();
+  const dismissed = await take(pickupAt({ id: randomUUID() }));
+  await expect.poll(states).toEqual(['uploaded', 'rejected']);
+  await phone.driver.photos.dismiss(dismissed);
   phone.link.faultFor = ({ path }) => (path.startsWith('/photo') ? 'lose-request' : 'none');
-  await take();
-  const tidyAfter = async (days: number) => {
+  const waiting = await take();
+  const keptAfter = async (days: number) => {
     phone.clockSkewMs = days * DAY_MS;
     await phone.driver.photos.retryNow();
     phone.clockSkewMs = 0;
-    return photosOn(phone).map(({ storagePath }) => storagePath !== null);
+    return photosOn(phone).map(({ id }) => id);
   };
 
-  expect(await tidyAfter(8)).toEqual([true, false]);
+  expect(await keptAfter(6)).toEqual([uploaded, dismissed, waiting]);
   await retireRun();
-  expect(await tidyAfter(6)).toEqual([true, false]);
-  expect(await tidyAfter(8)).toEqual([false]);
+  expect(await keptAfter(6)).toEqual([dismissed, waiting]);
+  expect(await keptAfter(8)).toEqual([waiting]);
   expect(await copies()).toEqual(['thumbnail', 'upload']);
 });

@@ -8,7 +8,7 @@ async function deleteIfThere(file: File): Promise<void> {
 
 async function openFolder(driverId: string): Promise<PhotoFolder> {
   const folder = new Directory(Paths.document, 'photos', driverId);
-  const folderUri = folder.uri;
+  const folderUri = folder.uri.replace(/\/$/, '');
   const fileOf = (name: string): File => new File(folder, name);
   // Made when first needed, so that a full disk cannot keep the app from opening.
   const makeFolder = (): void => folder.create({ intermediates: true, idempotent: true });
@@ -21,7 +21,7 @@ async function openFolder(driverId: string): Promise<PhotoFolder> {
   return {
     list: async () => (folder.exists ? folder.list().map(({ name }) => name) : []),
     has: async (name) => fileOf(name).exists,
-    uriOf: (name) => Paths.join(folderUri, name),
+    uriOf: (name) => `${folderUri}/${name}`,
     async moveIn(uri, name) {
       makeFolder();
       await new File(uri).move(fileOf(name), { overwrite: true });
