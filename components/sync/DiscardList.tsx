@@ -1,34 +1,28 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import type { LaneName, UnsyncedItem } from '@/domain/unsynced';
-import { UnsyncedRow } from './UnsyncedRow';
+import type { UnsyncedItem } from '@/domain/unsynced';
+import { laneLooks } from './laneLooks';
 
-const ROWS_PER_KIND = 5;
+const NAMED_PER_KIND = 3;
 
-const kinds: Record<LaneName, string> = {
-  work: 'Scans and run updates',
-  photos: 'Photos',
-  messages: 'Messages',
-  pings: 'Van positions',
-};
-
-/** Grouped by kind, so that a long morning's scans can't push a photo out of the list. */
+/** One row for each kind, so that a long morning's scans can't push a photo out of sight. */
 export function DiscardList({ items }: { items: readonly UnsyncedItem[] }): ReactNode {
-  return Object.entries(kinds).map(([lane, name]) => {
-    const rows = items.filter((item) => item.lane === lane);
-    if (rows.length === 0) return null;
+  return Object.entries(laneLooks).map(([lane, { name, icon }]) => {
+    const titles = items.filter((item) => item.lane === lane).map(({ title }) => title);
+    if (titles.length === 0) return null;
+    const unnamed = titles.length - NAMED_PER_KIND;
     return (
-      <View key={lane} className="pt-1">
-        <Text variant="label">{name}</Text>
-        {rows.slice(0, ROWS_PER_KIND).map((item) => (
-          <UnsyncedRow key={item.id} item={item} />
-        ))}
-        {rows.length > ROWS_PER_KIND && (
-          <Text variant="strong" className="pt-2.5">
-            and {rows.length - ROWS_PER_KIND} more
+      <View key={lane} accessible className="flex-row gap-3 border-t border-raised pt-2.5">
+        <Icon name={icon} colour="waiting" />
+        <View className="flex-1">
+          <Text variant="strong">{name}</Text>
+          <Text variant="detail">
+            {titles.slice(0, NAMED_PER_KIND).join(' · ')}
+            {unnamed > 0 && ` and ${unnamed} more`}
           </Text>
-        )}
+        </View>
       </View>
     );
   });

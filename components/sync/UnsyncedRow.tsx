@@ -2,20 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { timeOfDay } from '@/components/format';
 import { Button } from '@/components/ui/Button';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import type { LaneName, UnsyncedItem } from '@/domain/unsynced';
-
-const icons: Record<LaneName, IconName> = {
-  work: 'clipboard',
-  photos: 'image',
-  messages: 'chatbubble',
-  pings: 'location',
-};
+import type { UnsyncedItem } from '@/domain/unsynced';
+import { laneLooks } from './laneLooks';
 
 interface UnsyncedRowProps {
   item: UnsyncedItem;
-  onDismiss?: () => void;
+  onDismiss: () => void;
 }
 
 export function UnsyncedRow({ item, onDismiss }: UnsyncedRowProps): ReactElement {
@@ -23,7 +17,7 @@ export function UnsyncedRow({ item, onDismiss }: UnsyncedRowProps): ReactElement
   return (
     <View className="flex-row items-center gap-3 border-b border-raised py-2.5">
       <Icon
-        name={rejected ? 'alert-circle' : icons[item.lane]}
+        name={rejected ? 'alert-circle' : laneLooks[item.lane].icon}
         colour={rejected ? 'bad' : 'waiting'}
       />
       <View accessible className="flex-1">
@@ -39,7 +33,7 @@ export function UnsyncedRow({ item, onDismiss }: UnsyncedRowProps): ReactElement
           </Text>
         )}
       </View>
-      {rejected && onDismiss && (
+      {rejected && (
         <Button
           compact
           variant="outline"

@@ -4,13 +4,20 @@ import {
   expectAccessible,
   heading,
   openRun,
+  openStop,
   shown,
   signIn,
   syncPill,
   test,
 } from '@/tests/support/browser';
 import { runStatus } from '@/tests/support/browserQueries';
-import { createMorning, minutesFromNow, type StopDetails } from '@/tests/support/fixtures';
+import { confirmStop, scanEach } from '@/tests/support/browserStop';
+import {
+  createKegs,
+  createMorning,
+  minutesFromNow,
+  type StopDetails,
+} from '@/tests/support/fixtures';
 
 const done = (): StopDetails => ({
   status: 'completed',
@@ -109,13 +116,45 @@ test('a stop turns overdue while the driver is looking at it', async ({ page, db
   await expectAccessible(page);
 });
 
-test('a long run opens at its next stop', async ({ page, db }) => {
-  const stops = Array.from({ length: 25 }, (_, index) => (index < 17 ? done() : {}));
-  const { driver, run } = await createMorning(db, { status: 'active', stops });
+test('a long run opens at its next stop, and moves on after a confirm', async ({ page, db }) => {
+  const stops = Array.from({ length: 25 }, (_, index) =>
+    index === 8 || index >= 17 ? {} : done(),
+  );
+  const { driver, run, venues } = await createMorning(db, { status: 'active', stops });
   await signIn(page, driver);
   await openRun(page, run);
 
+  await expect(button(page, /^Next stop 9\./)).toBeInViewport({ ratio: 1 });
+
+  await openStop(page, { venue: venues[8] });
+  await button(page, 'Arrived').click();
+  await confirmStop(page, 'They had enough milk.');
   await expect(button(page, /^Next stop 18\./)).toBeInViewport({ ratio: 1 });
+});
+
+test('the van’s tally follows a load before Start and an unload after Finish', async ({
+  page,
+  db,
+  camera,
+}) => {
+  const { dairy, driver, run } = await createMorning(db, { stops: [done()] });
+  const kegs = await createKegs(db, dairy, 2, { state: 'at_dairy' });
+  await signIn(page, driver);
+  await openRun(page, run);
+
+  await button(page, 'Load').click();
+  await scanEach(page, camera, kegs);
+  await camera.showNothing();
+  await button(page, 'Done').click();
+  await expect(shown(page, '2 full · 0 empty')).toBeVisible();
+
+  await button(page, 'Start run').click();
+  await button(page, 'Finish run').click();
+  await expect(shown(page, 'Unload the van when you are back at the dairy.')).toBeVisible();
+  await button(page, 'Unload').click();
+  await scanEach(page, camera, kegs);
+  await button(page, 'Done').click();
+  await expect(shown(page, '0 full · 0 empty')).toBeVisible();
 });
 
 test('a Start made offline on a cancelled run is shown as rejected until it is dismissed', async ({
