@@ -1,7 +1,7 @@
 import { hashPassword } from '@/server/auth/passwords';
 import type { Queryable } from '@/server/db/pool';
 import { isUniqueViolation } from '@/server/db/transaction';
-import { findDriver, listDairies, storedEmail } from './directory';
+import { findDriver, listDairies, storedEmail, type Dairy } from './directory';
 import { OperatorError } from './errors';
 import { byName } from './names';
 
@@ -32,8 +32,7 @@ export async function addDairy(
   db: Queryable,
   { name, timeZone, contactName, contactAvatarUrl }: NewDairy,
 ): Promise<{ id: string; contactId: string }> {
-  const namesake = byName(await listDairies(db))(name);
-  if (namesake) throw new OperatorError(`There is already a dairy called ${namesake.name}.`);
+  await refuseNamesake(db, name);
   const { rows } = await db.query(
     `WITH dairy AS (INSERT INTO dairies (name, time_zone) VALUES ($1, $2) RETURNING id)
      INSERT INTO contacts (dairy_id, role, name, avatar_url) SELECT id, 'dairy', $3, $4 FROM dairy
@@ -41,6 +40,30 @@ export async function addDairy(
     [name, timeZone, contactName, contactAvatarUrl],
   );
   return rows[0];
+}
+
+/** What is left out stays as it is. The contact keeps their threads under a new name. */
+export async function updateDairy(
+  db: Queryable,
+  dairy: Dairy,
+  { name, timeZone, contactName, contactAvatarUrl }: Partial<NewDairy>,
+): Promise<void> {
+  if (name) await refuseNamesake(db, name, dairy);
+  await db.query(
+    `WITH dairy AS (
+       UPDATE dairies SET name = coalesce($2, name), time_zone = coalesce($3, time_zone) WHERE id = $1
+     )
+     UPDATE contacts SET name = coalesce($4, name), avatar_url = coalesce($5, avatar_url)
+     WHERE id = (SELECT id FROM contacts WHERE dairy_id = $1 AND role = 'dairy' ORDER BY name LIMIT 1)`,
+    [dairy.id, name, timeZone, contactName, contactAvatarUrl],
+  );
+}
+
+async function refuseNamesake(db: Queryable, name: string, itself?: Dairy): Promise<void> {
+  const namesake = byName(await listDairies(db))(name);
+  if (namesake && namesake.id !== itself?.id) {
+    throw new OperatorError(`There is already a dairy called ${namesake.name}.`);
+  }
 }
 
 export async function addDriver(

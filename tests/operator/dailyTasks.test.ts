@@ -1,4 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
+import { updateDairy } from '@/server/operator/accounts';
 import { findDairy, listDrivers } from '@/server/operator/directory';
 import { correctKeg, kegTrail } from '@/server/operator/kegs';
 import { readMessages, replyToDriver } from '@/server/operator/messages';
@@ -32,6 +33,20 @@ test('a dairy needs naming only once there are two, and no name or email is give
   const again = createDriver(pool, other, { email: 'Sam@Dairy.example' });
   await expect(again).rejects.toThrow('already a driver with the email sam@dairy.example');
   expect(await listDrivers(pool, other)).toEqual([]);
+});
+
+test('a dairy’s details change one at a time', async () => {
+  const [dairy, other] = [await createDairy(pool), await createDairy(pool)];
+  await updateDairy(pool, dairy, { timeZone: 'Australia/Perth' });
+  await updateDairy(pool, dairy, { name: dairy.name.toUpperCase(), contactName: 'Night desk' });
+  await expect(updateDairy(pool, dairy, { name: other.name })).rejects.toThrow('already a dairy');
+
+  expect(await findDairy(pool, dairy.name)).toEqual({
+    id: dairy.id,
+    name: dairy.name.toUpperCase(),
+    timeZone: 'Australia/Perth',
+    contacts: ['Night desk'],
+  });
 });
 
 test.each(['planned', 'active', 'paused'] as const)('%s runs can be cancelled', async (status) => {

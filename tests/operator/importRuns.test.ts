@@ -50,7 +50,9 @@ test('stops are put in order and timed on the dairy’s clock, once', async () =
 
 test('a night run with merged cells carries on past midnight', async () => {
   const { bring, day } = await setUp();
-  await bring('7/1/2027,Night,Sam,Alpha,11:30 pm,12:30 am,1,0', ',,,Bravo,12:45 am,2 am,1,0');
+  const night = ['7/1/2027,Night,Sam,Alpha,11:30 pm,12:30 am,1,0', ',,,Bravo,12:45 am,2 am,1,0'];
+  const { notes } = await bring(...night);
+  expect(notes).toContain('Night passes midnight: line 3 is on the next day.');
   expect((await day()).stops).toMatchObject([
     { windowStart: '2027-01-07T13:00:00.000Z', windowEnd: '2027-01-07T14:00:00.000Z' },
     { windowStart: '2027-01-07T14:15:00.000Z', windowEnd: '2027-01-07T15:30:00.000Z' },
@@ -123,6 +125,8 @@ test('every bad row is reported, and the good run is not saved', async () => {
     ['7/1/2027,H,Sam,Alpha,6:00,7:00,1,1,1'],
     ['7/1/2027,H,Sam,Bravo,6:00,7:00,1,1,1', /Stop 1 of H is also on line 12/],
     ['7/1/2027,H,Sam,Bravo,8:00,9:00', /Stop is empty/],
+    ['7/1/2027,I,Sam,Alpha,11:00,12:00'],
+    ['7/1/2027,I,Sam,Bravo,1:00,2:00', /hours before the previous stop’s starts .*am and pm/],
   ];
 
   expect(await complaints(bring(...faults.map(([row]) => row)))).toEqual(

@@ -41,7 +41,11 @@ test.each<[string, string | Uint8Array, string?]>([
   ['placeholders and a rule', lines(HEADER, '---,---,---,---,---', FIRST, `${SECOND}N/A`)],
   ['headings twice, and a short row', lines(HEADER, FIRST, HEADER, SECOND.slice(0, -1))],
   ['a formatted column', `Venues\n${CLEAN}${',,,,\r\n'.repeat(ROWS_MAX * 2)}`],
-  ['an extra column', lines(`${HEADER},ABN`, `${FIRST},123`, SECOND), 'not read: "ABN"'],
+  [
+    'an extra column',
+    lines(`${HEADER},Contact phone`, `${FIRST},123`, SECOND),
+    'not read: "Contact phone"',
+  ],
   ['totals', `${CLEAN}Total,2,-75.5986,289.9455,`, 'Line 4 was left out as a row of totals'],
   ['a row twice', CLEAN + FIRST, 'Left out 1 repeated row, from line 4'],
 ])('a file with %s reads as a clean one does', async (_, csv, note) => {

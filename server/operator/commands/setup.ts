@@ -1,13 +1,20 @@
 import type { Command } from 'commander';
 import { migrate } from '@/server/migrate';
-import { addDairy } from '@/server/operator/accounts';
+import { addDairy, updateDairy, type NewDairy } from '@/server/operator/accounts';
 import { listDairies } from '@/server/operator/directory';
+import { OperatorError } from '@/server/operator/errors';
 import { readAvatarUrl, readName } from '@/server/operator/values/text';
 import { readTimeZone } from '@/server/operator/values/zone';
 import { counted } from '@/server/operator/wording';
 import { readDatabaseUrl } from '@/server/settings';
-import { unusableDatabase, withDatabase } from './database';
-import { checkedOption, jsonOption, neededOption, type CommonOptions } from './options';
+import { unusableDatabase, withDairy, withDatabase } from './database';
+import {
+  checkedOption,
+  dairyOption,
+  jsonOption,
+  neededOption,
+  type CommonOptions,
+} from './options';
 import { print, printList } from './terminal';
 
 interface DairyOptions {
@@ -15,6 +22,10 @@ interface DairyOptions {
   timeZone: string;
   contact: string;
   contactAvatar?: string;
+}
+
+function detailsOf({ name, timeZone, contact, contactAvatar }: DairyOptions): NewDairy {
+  return { name, timeZone, contactName: contact, contactAvatarUrl: contactAvatar };
 }
 
 export function addSetupCommands(program: Command): void {
@@ -26,20 +37,36 @@ export function addSetupCommands(program: Command): void {
       print(`Ran ${counted(ran.length, 'migration')}. The database is up to date.`);
     });
 
-  const dairy = program.command('dairy').description('add and list dairies');
+  const dairy = program.command('dairy').description('add, change and list dairies');
 
-  dairy
-    .command('add')
+  const withDetails = (name: string, option: typeof checkedOption) =>
+    dairy
+      .command(name)
+      .addOption(option('--name <name>', 'the dairy’s name', readName))
+      .addOption(option('--time-zone <zone>', 'such as Australia/Melbourne', readTimeZone))
+      .addOption(option('--contact <name>', 'a person or a desk, such as Dispatch', readName))
+      .addOption(checkedOption('--contact-avatar <url>', 'the contact’s picture', readAvatarUrl));
+
+  withDetails('add', neededOption)
     .description('add a dairy, with the contact whom its drivers message')
-    .addOption(neededOption('--name <name>', 'the dairy’s name', readName))
-    .addOption(neededOption('--time-zone <zone>', 'such as Australia/Melbourne', readTimeZone))
-    .addOption(neededOption('--contact <name>', 'a person or a desk, such as Dispatch', readName))
-    .addOption(checkedOption('--contact-avatar <url>', 'the contact’s picture', readAvatarUrl))
-    .action(({ name, timeZone, contact, contactAvatar }: DairyOptions) =>
+    .action((options: DairyOptions) =>
       withDatabase(async (pool) => {
-        const details = { name, timeZone, contactName: contact, contactAvatarUrl: contactAvatar };
-        await addDairy(pool, details);
-        print(`Added ${name}, on ${timeZone} time.`);
+        await addDairy(pool, detailsOf(options));
+        print(`Added ${options.name}, on ${options.timeZone} time.`);
+      }),
+    );
+
+  withDetails('update', checkedOption)
+    .description('change a dairy’s name, time zone or contact')
+    .addOption(dairyOption)
+    .action((options: CommonOptions & DairyOptions) =>
+      withDairy(options.dairy, async (pool, found) => {
+        const changes: Partial<NewDairy> = detailsOf(options);
+        if (!Object.values(changes).some(Boolean)) {
+          throw new OperatorError('Say what to change with --name, --time-zone or --contact.');
+        }
+        await updateDairy(pool, found, changes);
+        print(`Updated ${changes.name ?? found.name}.`);
       }),
     );
 

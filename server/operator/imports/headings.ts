@@ -59,7 +59,7 @@ export function locateColumns(header: Header, headings: Heading[]): number[] {
     }
     if (found[0]) return found[0].position;
 
-    const slip = unknown.find(({ key }) => keys.some((right) => isSlip(key, right)));
+    const slip = unknown.find(({ key }) => isSlip(key, keys));
     if (slip) {
       causes.push(`Is ${quoted(slip.text)} the ${name} column? Head it "${name}", or remove it.`);
     } else if (!mayBeAbsent) causes.push(`There is no ${name} column.`);
@@ -70,8 +70,11 @@ export function locateColumns(header: Header, headings: Heading[]): number[] {
   return positions;
 }
 
-function isSlip(typed: string, right: string): boolean {
-  return right.length > 3 && withinEdits(typed, right, right.length > 7 ? 2 : 1);
+/** Two edits are allowed only from the documented heading: "Contact phone" is no "Contact photo". */
+function isSlip(typed: string, keys: string[]): boolean {
+  return keys.some(
+    (key, at) => key.length > 3 && withinEdits(typed, key, at === 0 && key.length > 7 ? 2 : 1),
+  );
 }
 
 /** An edit adds, drops or changes a letter, or swaps two neighbours. */

@@ -9,6 +9,7 @@ import type { Sheet } from './sheet';
 
 export const STOPS_PER_RUN_MAX = 500;
 const HALF_DAY = DAY_MINUTES / 2;
+const QUARTER_DAY = DAY_MINUTES / 4;
 
 export interface PlannedStop {
   venueId: string;
@@ -33,7 +34,7 @@ export function runKey(date: string, name: string): string {
   return `${date} ${nameKey(name)}`;
 }
 
-export function planRuns({ rows, problems }: Sheet<StopRow>, timeZone: string): RunPlan[] {
+export function planRuns({ rows, problems, notes }: Sheet<StopRow>, timeZone: string): RunPlan[] {
   const clock = wallClock(timeZone);
   const complain: Complain = (row, cause) => problems.push(problemAt(row, cause));
 
@@ -50,7 +51,11 @@ export function planRuns({ rows, problems }: Sheet<StopRow>, timeZone: string): 
     if (ordered.length > STOPS_PER_RUN_MAX) {
       complain(first, `${name} has over ${STOPS_PER_RUN_MAX} stops. Split it into several runs.`);
     }
-    return { place: first, date, name, driver, stops: schedule(ordered, clock, complain) };
+    const timed = acrossMidnight(ordered, complain);
+    const nextDay = timed.find(({ start }) => start >= DAY_MINUTES);
+    if (nextDay) notes.push(`${name} passes midnight: line ${nextDay.line} is on the next day.`);
+    const stops = timed.map((row) => plannedStop(row, clock, complain));
+    return { place: first, date, name, driver, stops };
   });
 }
 
@@ -77,42 +82,49 @@ function inOrder(rows: StopRow[], complain: Complain): StopRow[] {
   return [...kept.values()].sort((a, b) => (a.stop ?? 0) - (b.stop ?? 0));
 }
 
-function schedule(
-  rows: StopRow[],
-  clock: ReturnType<typeof wallClock>,
-  complain: Complain,
-): PlannedStop[] {
+/** Counts each window's minutes from the start of the run's date, also on the morning after. */
+function acrossMidnight(rows: StopRow[], complain: Complain): StopRow[] {
   let previousStart = 0;
   return rows.map((row) => {
-    let { start, end } = row;
-    if (end < start) {
-      end += DAY_MINUTES;
-      if (end - start > HALF_DAY) {
-        const times = `ends (${timeInWords(end)}) before it starts (${timeInWords(start)})`;
-        complain(row, `The window ${times}. Check am and pm.`);
-      }
+    const end = row.end < row.start ? row.end + DAY_MINUTES : row.end;
+    const endsBefore = (what: string, minutes: number) =>
+      complain(
+        row,
+        `The window ends (${timeInWords(end)}) ${what} starts (${timeInWords(minutes)}). Check am and pm.`,
+      );
+    // From 11 pm to 1 am is a night run, but from 11:00 to 1:00 is likelier to lack its "pm".
+    const stepBack = previousStart - end;
+    if (end !== row.end && end - row.start > HALF_DAY) endsBefore('before it', row.start);
+    else if (stepBack > QUARTER_DAY && stepBack <= HALF_DAY) {
+      endsBefore('hours before the previous stop’s', previousStart);
     }
-    // A night run has passed midnight once a window ends long before the last one began.
-    if (previousStart - end > HALF_DAY) [start, end] = [start + DAY_MINUTES, end + DAY_MINUTES];
-    previousStart = start;
-
-    const instant = (heading: string, minutes: number) => {
-      const instants = clock(row.date, minutes);
-      if (instants.length !== 1) {
-        const why = instants[0]
-          ? 'comes twice that night, as daylight saving ends'
-          : 'is skipped that night, as daylight saving starts';
-        complain(row, `${heading} ${timeInWords(minutes)} ${why}. Use a time outside that hour.`);
-      }
-      return instants[0] ?? '';
-    };
-    return {
-      venueId: row.venue.id,
-      venue: row.venue.name,
-      windowStart: instant('Window start', start),
-      windowEnd: instant('Window end', end),
-      deliver: row.deliver ?? 0,
-      collect: row.collect ?? 0,
-    };
+    const shift = stepBack > HALF_DAY ? DAY_MINUTES : 0;
+    previousStart = row.start + shift;
+    return { ...row, start: row.start + shift, end: end + shift };
   });
+}
+
+function plannedStop(
+  row: StopRow,
+  clock: ReturnType<typeof wallClock>,
+  complain: Complain,
+): PlannedStop {
+  const instant = (heading: string, minutes: number) => {
+    const instants = clock(row.date, minutes);
+    if (instants.length !== 1) {
+      const why = instants[0]
+        ? 'comes twice that night, as daylight saving ends'
+        : 'is skipped that night, as daylight saving starts';
+      complain(row, `${heading} ${timeInWords(minutes)} ${why}. Use a time outside that hour.`);
+    }
+    return instants[0] ?? '';
+  };
+  return {
+    venueId: row.venue.id,
+    venue: row.venue.name,
+    windowStart: instant('Window start', row.start),
+    windowEnd: instant('Window end', row.end),
+    deliver: row.deliver ?? 0,
+    collect: row.collect ?? 0,
+  };
 }

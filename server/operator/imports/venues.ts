@@ -20,7 +20,14 @@ import {
 import { withoutRepeats } from './repeats';
 import { optional, readSheet, required, type RowOf } from './sheet';
 
-export const VENUE_HEADINGS = ['Venue', 'Venue name', 'Customer', 'Customer name', 'Cafe'] as const;
+export const VENUE_HEADINGS = [
+  'Venue',
+  'Venue name',
+  'Customer',
+  'Customer name',
+  'Cafe',
+  'Shop',
+] as const;
 
 const PICTURE = ['Avatar', 'Photo', 'Picture', 'Image', 'Logo'].flatMap((word) => [
   word,
