@@ -39,7 +39,7 @@ interface StopWorkProps extends Pick<ScreenProps<'Stop'>, 'navigation'> {
 }
 
 function StopWork({ stop, run, navigation }: StopWorkProps): ReactElement {
-  const { outbox } = useDriver();
+  const { work } = useDriver();
   const now = useNow();
   const conversationId = useConversationWith(stop.venue.contactId);
   const [{ silent }, changeDraft] = useStopDraft(stop);
@@ -76,7 +76,7 @@ function StopWork({ stop, run, navigation }: StopWorkProps): ReactElement {
     <>
       <Screen
         title={`Stop ${stop.position} of ${run.stops.length}`}
-        onRefresh={outbox.retryNow}
+        onRefresh={work.retryNow}
         actions={actions}
       >
         <VenueHeading stop={stop} now={now} />
