@@ -58,8 +58,14 @@ export function NavigateScreen({ route, navigation }: ScreenProps<'Navigate'>): 
       <ScrollView tabIndex={0} className="flex-1" contentContainerClassName="grow gap-3 p-4">
         <Destination stop={stop} now={now} />
         <TrackingBanner runId={runId} />
-        {isThere && <Banner tone="good" message="You’re here. Tap Arrived to open the stop." />}
-        <DirectionsPanel {...directions} retrying={retrying} onRetry={retry} />
+        {isThere && <Banner tone="good" message="You’re here. Tap Arrived to begin." />}
+        <DirectionsPanel
+          {...directions}
+          driver={driver}
+          venue={stop.venue}
+          retrying={retrying}
+          onRetry={retry}
+        />
       </ScrollView>
       {error && <Banner tone="bad" message={error} className="mx-4 my-2" />}
     </Screen>

@@ -10,3 +10,18 @@ export function durationText(seconds: number): string {
   const minutes = Math.max(1, Math.round(seconds / 60));
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }
+
+const COMPASS = [
+  'North',
+  'North-east',
+  'East',
+  'South-east',
+  'South',
+  'South-west',
+  'West',
+  'North-west',
+];
+
+export function compassText(bearing: number): string {
+  return COMPASS[Math.round(bearing / 45)] ?? 'North';
+}

@@ -1,12 +1,15 @@
 import { getDistance } from 'geolib';
 import type { Coordinates } from '@/domain/model';
 import { isAt, type PlacedStop } from '@/domain/tracking/arrival';
+import { isDriving, type Fix } from '@/domain/tracking/fix';
 import { isOpen } from '@/domain/work/stopRules';
-import type { NoRoute, Route } from './route';
+import type { NoRoute, Origin, Route } from './route';
 
 export const REPLAN_SOONEST_MS = 5_000;
 const REPLAN_LATEST_MS = 60_000;
 const REPLAN_METRES = 50;
+// Further than a van drives between two requests, as on coming out of a tunnel.
+const JUMP_METRES = 250;
 
 export type RouteProblem = NoRoute['status'] | 'no_signal';
 
@@ -24,7 +27,7 @@ export interface Directions {
 
 export interface RouteRequest {
   stopId: string;
-  from: Coordinates;
+  from: Origin;
   at: number;
 }
 
@@ -40,6 +43,12 @@ export function destinationOf<Placed extends PlacedStop>(
   return here ?? stops.find(isOpen) ?? null;
 }
 
+export function originOf(fix: Fix): Origin {
+  const { lat, lng, heading } = fix;
+  // A phone that stands still or is carried about points any way.
+  return isDriving(fix) && heading !== null ? { lat, lng, heading } : { lat, lng };
+}
+
 export function directionsTo(stopId: string, { saved, latest }: RouteState): Directions {
   return {
     route: saved?.stopId === stopId ? saved : null,
@@ -50,6 +59,7 @@ export function directionsTo(stopId: string, { saved, latest }: RouteState): Dir
 export function isReplanDue(answered: RouteRequest | null, wanted: RouteRequest): boolean {
   if (answered?.stopId !== wanted.stopId) return true;
   const age = Math.abs(wanted.at - answered.at);
-  const moved = getDistance(answered.from, wanted.from) >= REPLAN_METRES;
-  return age >= (moved ? REPLAN_SOONEST_MS : REPLAN_LATEST_MS);
+  const moved = getDistance(answered.from, wanted.from);
+  if (moved >= JUMP_METRES) return true;
+  return age >= (moved >= REPLAN_METRES ? REPLAN_SOONEST_MS : REPLAN_LATEST_MS);
 }

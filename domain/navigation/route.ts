@@ -2,6 +2,7 @@ import polyline from '@mapbox/polyline';
 import { z } from 'zod';
 import { idField, latitudeField, longitudeField } from '@/domain/fields';
 import type { Coordinates } from '@/domain/model';
+import { headingField } from '@/domain/tracking/fix';
 
 export const TURN_KINDS = [
   'depart',
@@ -16,6 +17,9 @@ export const TURN_KINDS = [
 ] as const;
 export type TurnKind = (typeof TURN_KINDS)[number];
 
+/** With a heading, a route sets off the way that the van is already going. */
+export type Origin = Coordinates & { heading?: number };
+
 const decimal = z.string().trim().min(1).transform(Number);
 
 export const routeQuerySchema = z
@@ -23,6 +27,7 @@ export const routeQuerySchema = z
     stopId: idField.optional(),
     lat: decimal.pipe(latitudeField).optional(),
     lng: decimal.pipe(longitudeField).optional(),
+    heading: decimal.pipe(headingField).optional(),
   })
   .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
     error: 'Give both lat and lng, or neither.',

@@ -1,10 +1,9 @@
 import { getDistance } from 'geolib';
 import type { Coordinates, Stop } from '@/domain/model';
-import type { Fix } from './fix';
+import { isDriving, type Fix } from './fix';
 
 export const ARRIVAL_METRES = 100;
 const ACCURATE_METRES = 50;
-const WALKING_METRES_A_SECOND = 3;
 
 export type PlacedStop = Stop & { venue: Coordinates };
 
@@ -25,6 +24,6 @@ export function stopReached<Placed extends PlacedStop>(stops: Placed[], fix: Fix
     .filter((stop) => isAt(stop, fix))
     .sort((a, b) => getDistance(fix, a.venue) - getDistance(fix, b.venue));
   // The way to the next stop often leads past a later one.
-  const drivingPast = nearest !== pending[0] && (fix.speed ?? 0) > WALKING_METRES_A_SECOND;
+  const drivingPast = nearest !== pending[0] && isDriving(fix);
   return nearest && !drivingPast ? nearest : null;
 }

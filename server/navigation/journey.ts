@@ -1,6 +1,6 @@
 import type { Coordinates } from '@/domain/model';
 import { destinationOf } from '@/domain/navigation/directions';
-import type { RouteQuery } from '@/domain/navigation/route';
+import type { Origin, RouteQuery } from '@/domain/navigation/route';
 import type { PlacedStop } from '@/domain/tracking/arrival';
 import { isCurrent } from '@/domain/tracking/fix';
 import type { Queryable } from '@/server/db/pool';
@@ -9,7 +9,7 @@ import { ApiError } from '@/server/http/apiError';
 import { STOP_COLUMNS } from '@/server/work/rows';
 
 export interface Journey {
-  from: Coordinates | null;
+  from: Origin | null;
   stop: PlacedStop | null;
 }
 
@@ -28,13 +28,13 @@ const readLastPing = statement<Coordinates & { at: string }>(
 export async function readJourney(
   db: Queryable,
   runId: string,
-  { stopId, lat, lng }: RouteQuery,
+  { stopId, lat, lng, heading }: RouteQuery,
 ): Promise<Journey> {
   const [[run], stops] = await Promise.all([readRun(db, runId), readStops(db, runId)]);
   if (!run) throw new ApiError('unknown_run');
 
   const given = lat !== undefined && lng !== undefined;
-  const from = given ? { lat, lng } : await readPosition(db, runId);
+  const from = given ? { lat, lng, heading } : await readPosition(db, runId);
   if (!stopId) return { from, stop: destinationOf(stops, from) };
 
   const stop = stops.find(({ id }) => id === stopId);

@@ -2,7 +2,7 @@
 import { getDistance, isValidCoordinate } from 'geolib';
 import { z } from 'zod';
 import type { Coordinates } from '@/domain/model';
-import { decodeLine, encodeLine, type Route } from '@/domain/navigation/route';
+import { decodeLine, encodeLine, type Origin, type Route } from '@/domain/navigation/route';
 import { turnKindOf } from './turnKinds';
 
 // Well inside the time that a phone waits, so that a slow router does not look like no signal.
@@ -34,14 +34,17 @@ export type Drive = Pick<Route, 'polyline' | 'turns' | 'distanceMetres' | 'durat
 /** Gives null if there is no way by road. Throws if the router is down, slow or makes no sense. */
 export async function findDrive(
   valhallaUrl: string,
-  from: Coordinates,
+  from: Origin,
   to: Coordinates,
 ): Promise<Drive | null> {
   const url = new URL(valhallaUrl);
   url.pathname = url.pathname.replace(/\/*$/, '/route');
-  const locations = [from, to].map(({ lat, lng }) => {
-    return { lat, lon: lng, search_cutoff: ROAD_WITHIN_METRES };
-  });
+  const locations = [from, to].map(({ lat, lng, heading }: Origin) => ({
+    lat,
+    lon: lng,
+    heading: heading && Math.round(heading),
+    search_cutoff: ROAD_WITHIN_METRES,
+  }));
   const answer = await fetch(url, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import {
   destinationOf,
   isReplanDue,
+  originOf,
   REPLAN_SOONEST_MS,
   type RouteProblem,
   type RouteRequest,
@@ -51,10 +52,10 @@ export function createRoutes(
     restored = true;
 
     const run = followed && work.view.getState().runs.get(followed.runId);
-    const from = tracking.lastPosition();
-    const stopId = destinationOf(run?.stops ?? [], from)?.id;
+    const fix = tracking.lastPosition();
+    const stopId = destinationOf(run?.stops ?? [], fix)?.id;
     if (!run || !stopId || !device.activity.isInForeground()) return false;
-    const request = from && { stopId, from, at: device.now() };
+    const request = fix && { stopId, from: originOf(fix), at: device.now() };
     if (request && !isReplanDue(answered, request)) return false;
 
     answered = null;

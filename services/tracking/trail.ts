@@ -1,7 +1,6 @@
 /** What becomes of each fix on an active run: the driver's position, a ping, an arrival. */
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import type { Coordinates } from '@/domain/model';
 import { stopReached } from '@/domain/tracking/arrival';
 import { FIX_LIFETIME_MS, isCurrent, usableFixes, type Fix } from '@/domain/tracking/fix';
 import { isPingDue } from '@/domain/tracking/pings';
@@ -18,7 +17,7 @@ export interface Trail {
   /** Becomes null when the last fix grows old. */
   position: Readable<Fix | null>;
   /** Where the driver is now, or null if that isn't known. */
-  lastPosition(): Coordinates | null;
+  lastPosition(): Fix | null;
   /** Resolves once all is on disk, and says what there is to send. */
   take(readings: Fix[]): Promise<{ pinged: boolean; arrived: boolean }>;
   /** Forgets where the driver was, so that the next fix is a ping. */
@@ -42,7 +41,7 @@ export async function openTrail(
   let expiry: ReturnType<typeof setTimeout> | undefined;
 
   // The timer that clears the position stands still while the phone sleeps, so this reads the clock.
-  function currentFix(): Fix | null {
+  function lastPosition(): Fix | null {
     const fix = position.getState();
     return fix && isCurrent(fix, device.now()) ? fix : null;
   }
@@ -53,11 +52,11 @@ export async function openTrail(
     position.setState(fix, true);
   }
 
-  async function pingIfDue(fix: Fix): Promise<boolean> {
+  async function pingIfDue(fix: Fix, clockOffset: number): Promise<boolean> {
     const run = activeRun();
     if (!run || !isPingDue(lastPing, fix, device.now())) return false;
     const { lat, lng, speed, heading, takenAt } = fix;
-    const at = new Date(clock.now().getTime() - (device.now() - takenAt)).toISOString();
+    const at = new Date(takenAt + clockOffset).toISOString();
     await addPing({ runId: run.id, lat, lng, speed, heading, at });
     lastPing = fix;
     await cache.write(LAST_PING_KEY, fix);
@@ -67,26 +66,23 @@ export async function openTrail(
   async function arriveIfThere(fix: Fix): Promise<boolean> {
     const stop = stopReached(activeRun()?.stops.filter(mayArrive) ?? [], fix);
     if (!stop) return false;
-    const arrival = { action: 'arrive', stopId: stop.id, automatic: true } as const;
-    return (await submit(arrival)) === null;
+    return (await submit({ action: 'arrive', stopId: stop.id, automatic: true })) === null;
   }
 
   return {
     position,
-    lastPosition() {
-      const fix = currentFix();
-      return fix && { lat: fix.lat, lng: fix.lng };
-    },
+    lastPosition,
     take: (readings) =>
       turn.runExclusive(async () => {
-        const fixes = activeRun() ? usableFixes(readings, device.now()) : [];
+        const clockOffset = clock.now().getTime() - device.now();
+        const fixes = activeRun() ? usableFixes(readings, device.now(), clockOffset) : [];
         // Fixes that come late still belong on the trail, but don't say where the driver is.
-        const known = currentFix()?.takenAt ?? 0;
+        const known = lastPosition()?.takenAt ?? 0;
         const here = fixes.findLast((fix) => fix.takenAt >= known && isCurrent(fix, device.now()));
         if (here) moveTo(here);
 
         let pinged = false;
-        for (const fix of fixes) pinged = (await pingIfDue(fix)) || pinged;
+        for (const fix of fixes) pinged = (await pingIfDue(fix, clockOffset)) || pinged;
         return { pinged, arrived: here !== undefined && (await arriveIfThere(here)) };
       }),
     reset: () =>
