@@ -12,6 +12,7 @@ export interface FleetKeg {
   state: KegState;
   venueId: string | null;
   onVan: boolean;
+  lastRunId: string | null;
 }
 
 const SPARE_KEGS = 10;
@@ -20,7 +21,8 @@ const SPARE_KEGS = 10;
 export async function readFleet(pool: Pool, { dairyId, driverId }: Run): Promise<FleetKeg[]> {
   const { rows } = await pool.query<FleetKeg>(
     `SELECT id, state, current_venue_id AS "venueId",
-       state IN ('in_transit', 'returning') AND last_move_driver_id IS NOT DISTINCT FROM $2 AS "onVan"
+       state IN ('in_transit', 'returning') AND last_move_driver_id IS NOT DISTINCT FROM $2 AS "onVan",
+       (SELECT run_id FROM keg_events WHERE keg_events.id = last_move_id) AS "lastRunId"
      FROM kegs WHERE dairy_id = $1 ORDER BY last_move_at NULLS FIRST, code`,
     [dairyId, driverId],
   );

@@ -13,8 +13,7 @@ const ALREADY_READ: [minutesAgo: number, contact: string, from: 'Tess' | 'them',
   [3 * DAY - 9,  'Joel',   'Tess', 'No worries. You’re second on my run.'],
   [2 * DAY + 12, DISPATCH, 'Tess', 'The tail lift is sticking again.'],
   [2 * DAY,      DISPATCH, 'them', 'Thanks Tess. The workshop will look at it on your day off.'],
-  [55,           'Mina',   'them', 'Morning! The side door is open and the empties are by the cool room.'],
-  [51,           'Mina',   'Tess', 'Thanks Mina, see you soon.'],
+  [55,           'Mina',   'them', 'The side door is open and the empties are by the cool room.'],
 ];
 
 export async function seedMessages(pool: Pool, now: Date): Promise<void> {

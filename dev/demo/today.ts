@@ -17,12 +17,19 @@ import { moveToDate, moveWindows, planRun, readRuns, type DemoRun } from './runs
 const MINUTES_INTO_SHIFT = 45;
 const HOURS_UNTIL_ABANDONED = 2;
 
+interface Shift {
+  now: Date;
+  today: string;
+  driverId: string;
+  rounds: Round[];
+}
+
 export async function prepareToday(pool: Pool, moment: Moment): Promise<void> {
   for (const driver of new Set(ROUNDS.map((round) => round.driver))) {
     const { id } = await findDriver(pool, driver.email);
     const rounds = ROUNDS.filter((round) => round.driver === driver);
-    await planShift(pool, id, rounds, moment);
-    await readyShift(pool, id, rounds, moment);
+    const shift = { ...moment, today: dateOf(moment), driverId: id, rounds };
+    await readyShift(pool, shift, await planShift(pool, shift));
   }
 }
 
@@ -30,26 +37,23 @@ function isAbandoned({ lastWorkedAt }: DemoRun, now: Date): boolean {
   return dayjs(now).diff(lastWorkedAt, 'hour') >= HOURS_UNTIL_ABANDONED;
 }
 
-async function planShift(
-  pool: Pool,
-  driverId: string,
-  rounds: Round[],
-  moment: Moment,
-): Promise<void> {
-  const today = dateOf(moment);
+/** Answers whether the day lacked a run. */
+async function planShift(pool: Pool, { now, today, driverId, rounds }: Shift): Promise<boolean> {
   const runs = await readRuns(pool, driverId, today);
   const leftOver = runs.filter((run) => isUnderWay(run) && run.date !== today);
   // Somebody who works past midnight keeps their run, which Today goes on listing.
-  const stillOut = leftOver.some((run) => run.date > today || !isAbandoned(run, moment.now));
+  const stillOut = leftOver.some((run) => run.date > today || !isAbandoned(run, now));
   if (!stillOut) for (const run of leftOver) await windUp(pool, run, runs);
 
+  let changed = false;
   for (const round of rounds) {
     const namesakes = runs.filter(({ name }) => name === round.name);
-    if (namesakes.some(({ date }) => date === today)) continue;
     const unstarted = namesakes.find(({ status }) => status === 'planned');
-    if (unstarted) await moveToDate(pool, unstarted, today);
-    else if (!stillOut) await planRun(pool, round, today);
+    if (namesakes.some(({ date }) => date === today) || (stillOut && !unstarted)) continue;
+    await (unstarted ? moveToDate(pool, unstarted, today) : planRun(pool, round, today));
+    changed = true;
   }
+  return changed;
 }
 
 /** Ends a run where it was left: what was delivered stands, and the rest is given up. */
@@ -71,24 +75,20 @@ async function windUp(pool: Pool, run: DemoRun, runs: DemoRun[]): Promise<void> 
   await log.handIn(pool);
 }
 
-async function readyShift(
-  pool: Pool,
-  driverId: string,
-  rounds: Round[],
-  moment: Moment,
-): Promise<void> {
-  const { now } = moment;
-  const runs = await readRuns(pool, driverId, dateOf(moment));
+async function readyShift(pool: Pool, shift: Shift, justPlanned: boolean): Promise<void> {
+  const { now, today, driverId, rounds } = shift;
+  const runs = await readRuns(pool, driverId, today);
   const ahead = rounds.flatMap((round) =>
     runs
       .filter((run) => run.name === round.name && run.stops.some(isOpen))
-      .filter((run) => isUnderWay(run) || (run.status === 'planned' && run.date === dateOf(moment)))
+      .filter((run) => isUnderWay(run) || (run.status === 'planned' && run.date === today))
       .map((run) => ({ round, run, open: run.stops.filter(isOpen) })),
   );
   if (!ahead[0]) return;
 
   const { round, run, open } = ahead[0];
-  const isNew = round === rounds[0] && run.lastWorkedAt === null;
+  const opensShift = round === rounds[0] && run.status === 'planned';
+  const isNew = opensShift && (justPlanned || run.lastWorkedAt === null);
   const mostlyOverdue = open.filter((stop) => isOverdue(stop, now)).length > open.length / 2;
   if (isNew || (mostlyOverdue && (run.status === 'planned' || isAbandoned(run, now)))) {
     const quarterHour = dayjs(now)
@@ -105,11 +105,13 @@ async function loadVan(pool: Pool, round: Round, run: DemoRun, now: Date): Promi
   await restock(pool, round.driver.dairy);
   const fleet = await readFleet(pool, run);
   const ordered = run.stops.reduce((sum, stop) => sum + stop.plannedDeliver, 0);
+  const van = fleet.filter(({ onVan }) => onVan);
+  const loaded = van.filter(({ lastRunId }) => lastRunId === run.id);
+  const leftAboard = van.filter((keg) => !loaded.includes(keg));
+  const inStock = fleet.filter(({ state }) => state === 'at_dairy');
+
   const log = openLogbook(run, now);
-  log.scan(
-    'unload',
-    fleet.filter(({ onVan }) => onVan),
-  );
-  log.scan('load', fleet.filter(({ state }) => state === 'at_dairy').slice(0, ordered));
+  log.scan('unload', leftAboard);
+  log.scan('load', inStock.slice(loaded.length, ordered));
   await log.handIn(pool);
 }

@@ -47,12 +47,13 @@ export async function requirePostgres(serverUrl: string): Promise<void> {
 export async function prepareDatabase(
   { serverUrl, api, instance }: DevSettings,
   appUrl: string,
-  { afresh = false, now = new Date() } = {},
+  { afresh }: { afresh: boolean },
 ): Promise<void> {
   const server = await connect(new URL(serverUrl));
   const pool = openPool(api.databaseUrl, { max: 2 });
   const name = pg.escapeIdentifier(instance.database);
   try {
+    await server.query('SELECT pg_advisory_lock(hashtext($1))', [instance.database]);
     const marked = await server.query(
       "SELECT FROM pg_database WHERE datname = $1 AND shobj_description(oid, 'pg_database') = $2",
       [instance.database, SEEDED],
@@ -65,7 +66,7 @@ export async function prepareDatabase(
     }
     await migrate(api.databaseUrl);
     if (!keep) {
-      await seedDemo(pool, appUrl, { now, timeZone: instance.timeZone });
+      await seedDemo(pool, appUrl, { now: new Date(), timeZone: instance.timeZone });
       await server.query(`COMMENT ON DATABASE ${name} IS ${pg.escapeLiteral(SEEDED)}`);
     }
   } finally {

@@ -51,11 +51,14 @@ export async function startExpo(apiUrl: string): Promise<Expo> {
 
   async function bundle(): Promise<Pages> {
     const url = `http://${LOOPBACK}:${port}`;
-    const html = await firstPage(url);
+    const html = await (await fetchPatiently(url)).text();
     const script = /<script src="([^"]+)"/.exec(html)?.[1] ?? fail('Expo served no app.');
-    const answer = await fetch(new URL(script, url));
-    await answer.arrayBuffer();
-    if (!answer.ok) fail('The app could not be bundled.');
+    const app = await fetchPatiently(url + script);
+    if (!app.ok) fail('The app could not be bundled.');
+    // SQLite's worker is a bundle of its own, and the first screen waits for it.
+    for (const [worker] of (await app.text()).matchAll(/(?<=")\/[\w/-]+\/worker\.bundle[^"]+/g)) {
+      await (await fetchPatiently(url + worker)).text();
+    }
     greeting = null;
     return proxyTo(port);
   }
@@ -64,10 +67,11 @@ export async function startExpo(apiUrl: string): Promise<Expo> {
   return { pages: Promise.race([bundle(), failure]), failure };
 }
 
-async function firstPage(url: string): Promise<string> {
+/** Expo takes a while to listen, and on a slow computer a first bundle outlasts fetch's timeout. */
+async function fetchPatiently(url: string): Promise<Response> {
   for (;;) {
-    const answer = await fetch(url, { headers: { Accept: 'text/html' } }).catch(() => null);
-    if (answer) return answer.text();
+    const answer = await fetch(url).catch(() => null);
+    if (answer) return answer;
     await sleep(200);
   }
 }

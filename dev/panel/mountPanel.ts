@@ -2,6 +2,7 @@ import './panel.css';
 import './sections.css';
 import './stage.css';
 import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { StackRoutes } from '@/app/navigation/routes';
@@ -41,11 +42,10 @@ export function mountPanel({ device, camera, navigationRef }: PanelParts): Launc
   });
   keepDayReady(launching);
 
-  AppRegistry.registerComponent('demoPanel', () => Panel);
-  AppRegistry.runApplication('demoPanel', {
-    rootTag: setStage(),
-    initialProps: { launching, hand, screens: followScreens(navigationRef, hand) },
-  });
+  const props = { launching, hand, screens: followScreens(navigationRef, hand) };
+  const DemoPanel = () => createElement(Panel, props);
+  AppRegistry.registerComponent('demoPanel', () => DemoPanel);
+  AppRegistry.runApplication('demoPanel', { rootTag: setStage() });
   return launching;
 }
 

@@ -64,7 +64,7 @@
     background: var(--card);
   }
   section:has(.receipts) {
-    flex: 1 0 190px;
+    flex: 1 0 calc(var(--control-height) * 6);
     min-height: 0;
   }
 

@@ -33,8 +33,9 @@
     gap: 4px;
   }
   .link {
-    margin: -8px;
-    padding: 8px;
+    height: var(--control-height);
+    margin: -8px -8px -4px;
+    padding: 0 8px;
     color: var(--primary);
     font-size: 13px;
   }

@@ -116,6 +116,6 @@ export function nextStep({ run, stop }: Situation, screen: ScreenInFront): strin
   if (!kind)
     return `All scanned. ${screen.name === 'Scanner' ? 'Tap Done, then confirm' : 'Confirm'} the stop.`;
   return screen.kind === kind
-    ? `Hold up the labels to ${kind}, below.`
+    ? `Tap a label to ${kind}, below. The camera will read it.`
     : `On the phone, tap Scan to ${kind}.`;
 }
