@@ -33,7 +33,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
     <Screen
       title={title}
       body="fixed"
-      offlineBanner={false}
+      offlineBanner={!source.problem && !photo?.problem}
       actions={
         removable && (
           <Button

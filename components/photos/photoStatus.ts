@@ -6,5 +6,5 @@ export const photoStatuses: Record<PhotoState, { label: string; icon: IconName; 
   waiting: { label: 'Waiting', icon: 'time', tone: 'waiting' },
   uploading: { label: 'Uploading', icon: 'cloud-upload', tone: 'primary' },
   uploaded: { label: 'Uploaded', icon: 'checkmark-circle', tone: 'good' },
-  rejected: { label: 'Not sent', icon: 'alert-circle', tone: 'bad' },
+  rejected: { label: 'Rejected', icon: 'alert-circle', tone: 'bad' },
 };

@@ -16,7 +16,7 @@ import type { AcceptPhoto } from './accept';
 import type { Archive } from './archive';
 import { judgePhoto } from './rows';
 import { makeRoomForUpload } from './sweep';
-import { createTusServer, uploadName } from './tusServer';
+import { createTusServer, photoIdSchema, uploadName } from './tusServer';
 
 export function resumableUploads(
   { pool, logger }: Dependencies,
@@ -59,6 +59,12 @@ export function resumableUploads(
   const router = Router();
   router.post(RESUMABLE_PATH, gather);
   router.route(`${RESUMABLE_PATH}/:id`).head(gather).patch(gather);
+
+  // Whatever has arrived of a removed photo goes with it.
+  router.delete('/photos/:id', async (req, _res, next) => {
+    await forget(uploadName(driverIdOf(req), parseInput(photoIdSchema, req.params).id));
+    next();
+  });
 
   // A step of its own, because tus tells a phone that lost the last answer only that all bytes came.
   router.post(`${RESUMABLE_PATH}/:id/finish`, async (req, res) => {

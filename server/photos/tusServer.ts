@@ -37,6 +37,8 @@ function nameFor(request: TusRequest, id: unknown): string {
 function inOurWords(error: Error | { status_code: number }): ApiError | null {
   if (error === ERRORS.ERR_MAX_SIZE_EXCEEDED) return tooManyBytes();
   if (error === ERRORS.FILE_WRITE_ERROR || isDiskFull(error)) return new ApiError('storage_full');
+  if (error === ERRORS.UNSUPPORTED_CONCATENATION_EXTENSION)
+    return new ApiError('malformed_request');
   if (!('status_code' in error)) return toApiError(error);
   return error.status_code < 500 ? null : new ApiError('unavailable');
 }

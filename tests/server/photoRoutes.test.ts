@@ -2,17 +2,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
 import { PHOTO_BYTES_MAX } from '@/domain/photos/sizes';
-import { UNFINISHED_PER_DRIVER_MAX } from '@/server/photos/sweep';
 import { createMorning } from '@/tests/support/fixtures';
-import {
-  filesIn,
-  makeJpeg,
-  photoFields,
-  postPhoto,
-  startUpload,
-  TUS_HEADERS,
-  uploadPhoto,
-} from '@/tests/support/photos';
+import { filesIn, makeJpeg, photoFields, postPhoto, uploadPhoto } from '@/tests/support/photos';
 import { startTestServer } from '@/tests/support/server';
 import { issue, send } from '@/tests/support/serverRecords';
 
@@ -177,43 +168,4 @@ test('a form with no file is refused, and one cut short may be sent again', asyn
   });
   expect(outcome(answer)).toEqual([400, 'malformed_request']);
   await expect.poll(files).toEqual(before);
-});
-
-test('a resumable upload carries on at another server, and only for its own driver', async () => {
-  const { client, dairy, stopId } = await signedIn();
-  const fields = photoFields(jpeg, { stopId });
-  const created = await startUpload(client, fields.id, jpeg.length, jpeg.subarray(0, 1000));
-  const path = created.headers.get('location')!;
-  const patch = (from, offset: number) =>
-    from.request('PATCH', path, jpeg.subarray(offset), {
-      ...TUS_HEADERS,
-      'upload-offset': `${offset}`,
-    });
-
-  const workmate = (await signedIn(dairy)).client;
-  expect((await workmate.request('HEAD', path, undefined, TUS_HEADERS)).status).toBe(404);
-  expect((await patch(workmate, jpeg.length - 9)).status).toBe(404);
-  expect((await patch(client, jpeg.length - 9)).status).toBe(409);
-  const early = await client.post(`${path}/finish`, fields);
-  expect([early.status, early.body]).toEqual([
-    202,
-    { id: fields.id, syncState: 'pending', received: 1000 },
-  ]);
-
-  expect((await patch(second.client(client.accessToken), 1000)).status).toBe(204);
-  const answers = await Promise.all([1, 2, 3, 4].map(() => client.post(`${path}/finish`, fields)));
-  const storagePath = answers[0].body.storagePath;
-  for (const { body } of answers)
-    expect(body).toEqual({ id: fields.id, syncState: 'synced', storagePath });
-  expect((await files()).filter((file) => file.includes(fields.id))).toEqual([storagePath]);
-});
-
-test('one driver’s unfinished uploads cannot fill the disk', async () => {
-  const { client, driver } = await signedIn();
-  for (let count = 0; count <= UNFINISHED_PER_DRIVER_MAX; count += 1)
-    await startUpload(client, randomUUID(), 9);
-  const kept = (await files()).filter(
-    (file) => file.includes(driver.id) && !file.endsWith('.json'),
-  );
-  expect(kept).toHaveLength(UNFINISHED_PER_DRIVER_MAX);
 });

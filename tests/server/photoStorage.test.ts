@@ -61,3 +61,18 @@ test.each(['multipart', 'resumable'])(
     expect(await stored()).toEqual([id]);
   },
 );
+
+test('a contact’s photo is shown to that conversation’s driver alone, who cannot remove it', async () => {
+  const [{ driver }, other] = [await createScene(), await createScene()];
+  const id = randomUUID();
+  const path = await (await openArchive(photoDir)).write(id, await makeJpeg());
+  await server.database.rows(
+    `INSERT INTO photos (id, storage_path, driver_id, dairy_id, conversation_id, sha256, taken_at)
+     SELECT $1, $2, NULL, dairy_id, id, '', now() FROM conversations WHERE driver_id = $3 LIMIT 1`,
+    [id, path, driver.id],
+  );
+  const client = await server.signIn(driver);
+  expect((await client.delete(`/photos/${id}`)).status).toBe(422);
+  expect((await client.get(`/photos/${id}`)).status).toBe(200);
+  expect((await (await server.signIn(other.driver)).get(`/photos/${id}`)).status).toBe(404);
+});
