@@ -23,6 +23,9 @@ CREATE PROCEDURE set_up_request_role() LANGUAGE plpgsql AS $$
 DECLARE
   item text;
 BEGIN
+  IF NOT (SELECT rolsuper OR rolcreaterole FROM pg_roles WHERE rolname = current_user) THEN
+    RAISE 'The user "%" needs CREATEROLE, to make the role that requests run under.', current_user;
+  END IF;
   IF NOT EXISTS (SELECT FROM pg_roles WHERE rolname = request_role()) THEN
     EXECUTE format('CREATE ROLE %I NOLOGIN', request_role());
   ELSIF EXISTS (

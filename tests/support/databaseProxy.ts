@@ -37,9 +37,8 @@ export async function startDatabaseProxy(databaseUrl: string): Promise<DatabaseP
   await once(listener, 'listening');
 
   const url = new URL(databaseUrl);
-  url.searchParams.delete('host');
-  url.searchParams.delete('port');
-  url.host = `127.0.0.1:${(listener.address() as AddressInfo).port}`;
+  url.searchParams.set('host', '127.0.0.1');
+  url.searchParams.set('port', String((listener.address() as AddressInfo).port));
   const cut = () => {
     down = true;
     for (const socket of sockets) socket.destroy();
