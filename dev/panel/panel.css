@@ -112,6 +112,8 @@
     align-items: center;
     gap: 8px;
     min-height: calc(var(--control-height) - 4px);
+    border-radius: 12px;
+    outline-offset: 4px;
     text-align: left;
     strong {
       flex: none;

@@ -53,6 +53,7 @@
   }
   .chips .chip {
     flex: auto;
+    max-width: 160px;
     gap: 3px;
     padding: 0 4px;
     white-space: nowrap;

@@ -95,8 +95,17 @@ function loadedFor({ dairyScans }: RunView): number {
   return dairyScans.filter(({ counted, kind }) => counted && kind === 'load').length;
 }
 
+const SIDE_TRIPS: Record<string, string> = {
+  PhotoCapture: 'Take a photo of the drawn empties.',
+  PhotoViewer: 'Once uploaded, a photo shows under Received.',
+  LogProblem: 'Once saved and synced, a problem shows under Received.',
+  Thread: 'Send a message, or reply as the dairy, below.',
+};
+
 /** One line that walks a newcomer through a delivery. */
 export function nextStep({ run, stop }: Situation, screen: ScreenInFront): string {
+  const aside = SIDE_TRIPS[screen.name ?? ''];
+  if (aside) return aside;
   if (screen.name === 'Scanner' && !stop) return `Hold up a label to ${screen.kind} that keg.`;
   if (!run || run.status === 'cancelled') return 'There is no run to drive here.';
   if (run.status === 'completed') return 'The run is done. Back at the dairy, unload the empties.';
