@@ -3,7 +3,12 @@ import { useCallback, useState } from 'react';
 import { useAppServices } from '@/contexts/AppServicesContext';
 import { useDriver } from '@/contexts/DriverContext';
 import type { Coordinates } from '@/domain/model';
-import { destinationOf, directionsTo, type Directions } from '@/domain/navigation/directions';
+import {
+  destinationOf,
+  directionsTo,
+  isAtDoor,
+  type Directions,
+} from '@/domain/navigation/directions';
 import { isAt } from '@/domain/tracking/arrival';
 import type { RunView, StopView } from '@/domain/work/view';
 import { useBusy } from './useBusy';
@@ -15,6 +20,7 @@ interface Leg {
   directions: Directions;
   /** The stop is arrived, and the driver is known to be there still. */
   isThere: boolean;
+  atDoor: boolean;
 }
 
 interface DirectionsModel {
@@ -47,6 +53,7 @@ export function useDirections(runId: string, onArrived: (stopId: string) => void
       driver,
       directions: directionsTo(stop.id, routeState),
       isThere: stop.status === 'arrived' && driver !== null && isAt(stop, driver),
+      atDoor: stop.status === 'arrived' && driver !== null && isAtDoor(stop, driver),
     },
     error,
     retrying,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Screen } from '@/app/frame/screen';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { MapPanel } from '@/components/map/MapPanel';
@@ -8,6 +8,7 @@ import { DirectionsPanel } from '@/components/navigate/DirectionsPanel';
 import { NowhereToGo } from '@/components/navigate/NowhereToGo';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { StatTile } from '@/components/ui/StatTile';
 import { useDirections } from '@/hooks/useDirections';
 import { useNow } from '@/hooks/useNow';
 import { TrackingBanner } from './tracking-banner';
@@ -29,7 +30,7 @@ export function NavigateScreen({ route, navigation }: ScreenProps<'Navigate'>): 
     );
   }
 
-  const { stop, driver, directions, isThere } = leg;
+  const { stop, driver, directions, isThere, atDoor } = leg;
   return (
     <Screen
       title="Navigate"
@@ -59,13 +60,20 @@ export function NavigateScreen({ route, navigation }: ScreenProps<'Navigate'>): 
         <Destination stop={stop} now={now} />
         <TrackingBanner runId={runId} />
         {isThere && <Banner tone="good" message="You’re here. Tap Arrived to begin." />}
-        <DirectionsPanel
-          {...directions}
-          driver={driver}
-          venue={stop.venue}
-          retrying={retrying}
-          onRetry={retry}
-        />
+        {atDoor ? (
+          <View className="flex-row flex-wrap gap-2">
+            <StatTile label="Deliver" value={stop.plannedDeliver} />
+            <StatTile label="Collect" value={stop.plannedCollect} />
+          </View>
+        ) : (
+          <DirectionsPanel
+            {...directions}
+            driver={driver}
+            venue={stop.venue}
+            retrying={retrying}
+            onRetry={retry}
+          />
+        )}
       </ScrollView>
       {error && <Banner tone="bad" message={error} className="mx-4 my-2" />}
     </Screen>

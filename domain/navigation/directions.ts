@@ -10,6 +10,7 @@ const REPLAN_LATEST_MS = 60_000;
 const REPLAN_METRES = 50;
 // Further than a van drives between two requests, as on coming out of a tunnel.
 const JUMP_METRES = 250;
+const DOOR_METRES = 25;
 
 export type RouteProblem = NoRoute['status'] | 'no_signal';
 
@@ -41,6 +42,11 @@ export function destinationOf<Placed extends PlacedStop>(
 ): Placed | null {
   const here = stops.find((stop) => stop.status === 'arrived' && (!driver || isAt(stop, driver)));
   return here ?? stops.find(isOpen) ?? null;
+}
+
+/** An automatic arrival can still leave a turn or two. At the door, none is left. */
+export function isAtDoor({ venue }: PlacedStop, driver: Coordinates): boolean {
+  return getDistance(driver, venue) <= DOOR_METRES;
 }
 
 export function originOf(fix: Fix): Origin {

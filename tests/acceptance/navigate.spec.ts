@@ -76,6 +76,11 @@ test.describe('with a router', () => {
 
     await standAt(page, placeOn('Bourke Street', 0.41));
     await expect(shown(page, 'You’re here')).toBeVisible();
+    await expect(turns(page).nth(1)).toContainText('Turn left onto Hardware Lane');
+
+    await standAt(page, placeOn('Hardware Lane', 0.2));
+    await expect(figure(page, 'Deliver: 2')).toBeVisible();
+    await expect(turns(page)).toHaveCount(0);
     await button(page, 'Arrived').click();
     await expect(heading(page, /^Stop/)).toBeVisible();
     await expect(heading(page, 'Navigate')).toHaveCount(0);
