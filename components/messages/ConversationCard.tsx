@@ -40,12 +40,10 @@ export function ConversationCard({
   const workplace = workplaceOf(conversation);
   const preview = previewOf(row, draft);
   const when = last && shortWhen(last.at, now);
-  const spoken = [name, workplace, unread > 0 && `${unread} unread`, preview.text, when];
 
   return (
     <Card
       tone={unread > 0 ? 'primary' : 'neutral'}
-      aria-label={spoken.filter(Boolean).join(', ')}
       onPress={onPress}
       className="flex-row items-center gap-3"
     >
@@ -65,9 +63,9 @@ export function ConversationCard({
             {preview.text.replace(/\s+/g, ' ')}
           </Text>
           {unread > 0 && (
-            <View className="min-w-6 items-center rounded-full bg-primary px-1.5 py-0.5">
+            <View className="rounded-full bg-primary px-2 py-0.5">
               <Text variant="tag" colour="page">
-                {unread > 99 ? '99+' : unread}
+                {unread > 99 ? '99+' : unread} new
               </Text>
             </View>
           )}
