@@ -129,12 +129,13 @@ function roundingNotes(rows: VenueRow[]): string[] {
 async function save(db: Queryable, dairy: Dairy, venues: ListedVenue[]): Promise<void> {
   await db.query(
     `WITH given AS (
-       SELECT g.*, CASE WHEN g.contact IS NOT NULL THEN coalesce(
-         (SELECT id FROM contacts c WHERE c.venue_id = g.id AND lower(c.name) = lower(g.contact)),
-         (SELECT contact_id FROM venues v WHERE v.id = g.id),
-         gen_random_uuid()) END AS contact_id
+       SELECT g.*, CASE WHEN g.contact IS NOT NULL
+         THEN coalesce(namesake.id, known.contact_id, gen_random_uuid()) END AS contact_id
        FROM json_to_recordset($2) AS g (id uuid, name text, address text, lat float8, lng float8,
          "avatarUrl" text, contact text, "contactAvatarUrl" text)
+       LEFT JOIN venues known ON known.id = g.id
+       LEFT JOIN contacts namesake
+         ON namesake.venue_id = g.id AND lower(namesake.name) = lower(g.contact)
      ), saved AS (
        INSERT INTO venues (id, dairy_id, name, address, lat, lng, avatar_url, contact_id)
        SELECT id, $1, name, address, lat, lng, "avatarUrl", contact_id FROM given
