@@ -22,6 +22,7 @@ const icons: Record<keyof TabRoutes, IconName> = {
 export function DriverTabs(): ReactElement {
   const insets = useSafeAreaInsets();
   const unread = useUnreadCount();
+  const badge = unread > 99 ? '99+' : unread;
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
@@ -44,8 +45,8 @@ export function DriverTabs(): ReactElement {
         options={
           unread > 0
             ? {
-                tabBarBadge: unread > 99 ? '99+' : unread,
-                tabBarAccessibilityLabel: `Messages, ${unread} unread`,
+                tabBarBadge: badge,
+                tabBarAccessibilityLabel: `Unread: ${badge}, Messages`,
               }
             : {}
         }
