@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { SyncStatePill } from '@/components/ui/SyncStatePill';
@@ -20,7 +20,7 @@ interface ScanLineProps {
   onUndo?: (eventId: string) => void;
 }
 
-export const ScanLine = memo(function ScanLine({ scan, onUndo }: ScanLineProps): ReactElement {
+export function ScanLine({ scan, onUndo }: ScanLineProps): ReactElement {
   const { id, syncState, rejectReason, counted, canUndo } = scan;
   const { code, capacityLitres, state } = scan.keg;
   return (
@@ -52,4 +52,4 @@ export const ScanLine = memo(function ScanLine({ scan, onUndo }: ScanLineProps):
       )}
     </View>
   );
-});
+}

@@ -26,8 +26,8 @@ export function ScanList({ rows, latest, refusals, onUndo }: ScanListProps): Rea
       data={rows}
       renderItem={({ item }) => <ScanLine scan={item} onUndo={onUndo} />}
       // Every drawn row is drawn again at each scan, so few are kept beyond those in view.
-      initialNumToRender={4}
-      windowSize={2}
+      initialNumToRender={6}
+      windowSize={3}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="px-4 pb-3"

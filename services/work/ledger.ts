@@ -41,6 +41,11 @@ export async function openLedger({ driverId, database, cache }: DriverCore): Pro
   const publish = (): void => view.setState(buildView(current()), true);
   queue.items.subscribe(publish);
 
+  function keep(found: ListedKeg[]): ListedKeg[] {
+    for (const keg of found) kegs.set(keg.id, keg);
+    return found;
+  }
+
   // A record is judged and saved in one turn, or two quick reads of a label would both pass.
   const turn = new Mutex();
 
@@ -48,15 +53,16 @@ export async function openLedger({ driverId, database, cache }: DriverCore): Pro
     view,
     queue,
     kegCursor: () => sheet?.kegCursor,
-    kegsResembling: kegList.resembling,
+
+    // What is found is kept until the next snapshot, which saves its scan a second trip to SQLite.
+    kegsResembling: (text) => turn.runExclusive(async () => keep(await kegList.resembling(text))),
 
     record: (drafts) =>
       turn.runExclusive(async () => {
         const unseen = drafts.flatMap((draft) =>
           'kegId' in draft && draft.kegId && !kegs.has(draft.kegId) ? draft.kegId : [],
         );
-        if (unseen.length > 0)
-          for (const keg of await kegList.withIds(unseen)) kegs.set(keg.id, keg);
+        if (unseen.length > 0) keep(await kegList.withIds(unseen));
 
         const entries = admit(replay(current()), drafts);
         if (isRefusal(entries)) return entries;
