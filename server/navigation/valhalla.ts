@@ -37,17 +37,21 @@ export async function findDrive(
   from: Origin,
   to: Coordinates,
 ): Promise<Drive | null> {
-  const url = new URL(valhallaUrl);
-  url.pathname = url.pathname.replace(/\/*$/, '/route');
+  const { origin, pathname, search, username, password } = new URL(valhallaUrl);
+  const headers = new Headers({ 'Content-Type': 'application/json' });
+  // fetch refuses an address with a password in it, and would quote it in the log.
+  const login = Buffer.from(decodeURIComponent(`${username}:${password}`)).toString('base64');
+  if (username || password) headers.set('Authorization', `Basic ${login}`);
+
   const locations = [from, to].map(({ lat, lng, heading }: Origin) => ({
     lat,
     lon: lng,
     heading: heading && Math.round(heading),
     search_cutoff: ROAD_WITHIN_METRES,
   }));
-  const answer = await fetch(url, {
+  const answer = await fetch(origin + pathname.replace(/\/*$/, '/route') + search, {
     method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
+    headers,
     body: JSON.stringify({ locations, costing: 'auto', language: 'en-AU', units: 'kilometers' }),
     signal: AbortSignal.timeout(TIMEOUT_MS),
   });

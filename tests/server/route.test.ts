@@ -118,6 +118,16 @@ describe('where the route goes', () => {
   });
 });
 
+test('a password in VALHALLA_URL goes to the router as basic authentication', async () => {
+  const valhallaUrl = scripted.url.replace('//', '//dairy:full%20cream@');
+  const { ask } = await onRun(await server.startSecond({ valhallaUrl }));
+  scripted.answer = (res, locations) =>
+    res.req.get('Authorization') === `Basic ${btoa('dairy:full cream')}`
+      ? res.json(tripBetween(locations))
+      : res.sendStatus(401);
+  expect((await ask()).body.status).toBe('found');
+});
+
 describe('when the router fails', () => {
   const altered = (changes) => (res, locations) => res.json(tripBetween(locations, changes));
 
