@@ -29,6 +29,7 @@ export function createSender(queue: Queue<Outgoing>, { live }: Connection): Retr
   let overtakable = new Set<string>();
   let patience: ReturnType<typeof setTimeout> | undefined;
 
+  // It starts once there is a socket, and runs on through drops, which a bad link has plenty of.
   function timePhotos(): void {
     const slow = queue.pending().flatMap((item) => (awaitsPhoto(item) ? item.id : []));
     if (slow.every((id) => overtakable.has(id))) return;
@@ -49,10 +50,12 @@ export function createSender(queue: Queue<Outgoing>, { live }: Connection): Retr
   });
 
   queue.items.subscribe(() => void sending.nudge());
-  live.subscribe(() => {
-    clearTimeout(patience);
-    patience = undefined;
-    void sending.retryNow();
-  });
-  return sending;
+  live.subscribe(() => void sending.retryNow());
+  return {
+    ...sending,
+    stop() {
+      sending.stop();
+      clearTimeout(patience);
+    },
+  };
 }

@@ -1,4 +1,4 @@
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { savedBodies } from '@/tests/support/chat';
 import { chattingPhone } from '@/tests/support/chatRig';
 import { filesOn, photosOn, takePhoto } from '@/tests/support/photos';
@@ -36,11 +36,13 @@ test('a photo makes one message, in its place among the texts, however often the
 });
 
 test('a stuck photo holds up no other conversation, and its own only for a while', async () => {
-  const { phone, chat, withDairy, withVenue } = await chattingPhone(server);
+  const { phone, chat, sockets, withDairy, withVenue } = await chattingPhone(server);
   phone.link.faultFor = failUploads;
   await photoFor(phone, withDairy);
   await chat().send(withDairy, 'What is the gate code?');
   await chat().send(withVenue, 'Five minutes away');
+  const dropping = setInterval(() => sockets.at(-1).terminate(), 6000);
+  onTestFinished(() => clearInterval(dropping));
 
   const sent = () =>
     rows('SELECT body FROM messages WHERE conversation_id = ANY ($1) ORDER BY sent_at', [
