@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { TorchButton } from '@/components/camera/TorchButton';
 import { AimFrame } from '@/components/scan/AimFrame';
 import { LabelCamera } from '@/components/scan/LabelCamera';
@@ -28,6 +29,8 @@ export function ScannerInput({
   const focused = useIsFocused();
   const [torch, setTorch] = useState(false);
   const working = camera.state === 'granted';
+  // On a small phone, the field and its result need all the room above the keyboard.
+  const keyboardOpen = useKeyboardState(({ isVisible }) => isVisible);
 
   return (
     <View className={`overflow-hidden bg-raised ${codeField ? '' : 'h-[54%]'}`}>
@@ -36,14 +39,14 @@ export function ScannerInput({
       )}
       {codeField ? (
         <View className="gap-2.5 border-b border-raised bg-bar px-4 py-3">
-          {camera.state === 'denied' && (
+          {camera.state === 'denied' && !keyboardOpen && (
             <Banner
               icon="videocam-off"
               message="Camera access is off. Turn it on to scan."
               action={{ label: 'Open settings', onPress: camera.openSettings }}
             />
           )}
-          {camera.state === 'failed' && (
+          {camera.state === 'failed' && !keyboardOpen && (
             <Banner
               icon="videocam-off"
               message="The camera did not start."

@@ -15,7 +15,8 @@ interface StopNoticesProps {
 /** What the driver should know before working at this stop. */
 export function StopNotices({ stop, run, now, onLogOverdue }: StopNoticesProps): ReactElement {
   const active = run.status === 'active';
-  const uncounted = stop.scans.filter(({ counted }) => !counted).length;
+  const countedKegs = new Set(stop.scans.flatMap(({ counted, keg }) => (counted ? keg.id : [])));
+  const uncounted = stop.scans.filter(({ keg }) => !countedKegs.has(keg.id)).length;
   return (
     <>
       {!active && (

@@ -13,7 +13,7 @@ export interface ScanLog {
 export const EMPTY_SCAN_LOG: ScanLog = { latest: null, refused: [] };
 
 export function codeOf(result: ScanResult): string {
-  return result.accepted ? result.keg.code : (result.keg?.code ?? result.scannedText);
+  return result.accepted ? result.keg.code : (result.keg?.code ?? result.scannedText.trim());
 }
 
 /** A repeat is only a notice: its keg is already counted. */

@@ -29,13 +29,7 @@ export function scanProgress(view: WorkView, target: ScanTarget): ScanProgress |
     return { place: stop.venue.name, rows, scanned, expected, nextKind, issues: stop.issues };
   }
 
-  // Full kegs left on the van count towards a load, and may stay there through an unload.
-  const { full, empty } = view.van;
-  const toDeliver = run.openStops.reduce(
-    (sum, open) => sum + Math.max(0, open.plannedDeliver - open.delivered),
-    0,
-  );
-  const toGo = target.kind === 'load' ? toDeliver - full.length : empty.length;
-  const expected = Math.max(0, scanned + toGo);
+  // Full kegs may stay on the van for the next run, so an unload waits only for the empties.
+  const expected = target.kind === 'load' ? run.plannedDeliver : scanned + view.van.empty.length;
   return { place: run.name, rows, scanned, expected, nextKind: null, issues: [] };
 }

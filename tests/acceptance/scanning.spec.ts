@@ -1,3 +1,5 @@
+import QRCode from 'qrcode';
+import sharp from 'sharp';
 import {
   button,
   expect,
@@ -143,6 +145,25 @@ test('accepted and refused scans differ in colour, and a refusal can be dismisse
   await expect(refusalOf(page, menu)).toContainText(menu.code);
   await button(page, `Dismiss ${menu.code}`).click();
   await expect(refusalOf(page, menu)).toHaveCount(0);
+});
+
+test('two labels in view at once count once each', async ({ page, db, camera }) => {
+  const stop = await reachFirstStop(page, await createMorning(db, { status: 'active' }));
+  const labels = await Promise.all(
+    stop.full.map(({ code }) => QRCode.toBuffer(code, { scale: 8 })),
+  );
+  await button(page, 'Scan to deliver').click();
+  await camera.showImage(
+    await sharp(labels, { join: { across: 2 } })
+      .png()
+      .toBuffer(),
+  );
+
+  await expect(shown(page, '2 of 2 kegs')).toBeVisible();
+  await letFramesPass(page, 8);
+  await expect(shown(page, 'Already scanned')).toHaveCount(0);
+  await expectSynced(page);
+  for (const keg of stop.full) expect(await trailOf(db, keg)).toEqual(['deliver']);
 });
 
 test('going on to collect does not refuse the label in view', async ({ page, db, camera }) => {

@@ -11,7 +11,7 @@ import {
 import { createMorning } from '@/tests/support/fixtures';
 
 test('codes are typed one after another, in any case and without hyphens', async ({ page, db }) => {
-  const morning = await createMorning(db, { status: 'active', stops: [{ plannedDeliver: 8 }] });
+  const morning = await createMorning(db, { status: 'active', stops: [{ plannedDeliver: 20 }] });
   const stop = await reachFirstStop(page, morning);
   await button(page, 'Scan to deliver').click();
   await button(page, 'Type code').click();
@@ -20,10 +20,18 @@ test('codes are typed one after another, in any case and without hyphens', async
   for (const { code } of stop.full) {
     await page.keyboard.type(` ${code.replace('-', '').toLowerCase()}\n`);
   }
-  await expect(shown(page, '8 of 8 kegs')).toBeVisible();
+  await expect(shown(page, '20 of 20 kegs')).toBeVisible();
   await expect(field(page, 'Keg code')).toHaveValue('');
   await expect(toggle(page, 'Torch')).toBeVisible();
   await expectAccessible(page);
+
+  await button(page, 'Show earlier scans').click();
+  await button(page, `Undo ${stop.full[0].code}`).click();
+  await expect(shown(page, '19 of 20 kegs')).toBeVisible();
+  await expect(kegRow(page, stop.full[1])).toBeInViewport();
+  await typeCode(page, stop.full[0].code);
+  await expect(kegRow(page, stop.full[0])).toBeInViewport();
+  await expect(kegRow(page, stop.full[1])).toHaveCount(0);
 });
 
 test('a mistyped code stays to be corrected', async ({ page, db, camera }) => {
