@@ -5,19 +5,17 @@ const APP_ID = 'au.com.kegaroo.driver';
 const CAMERA_REASON = 'Kegaroo uses the camera to scan keg labels and take pickup photos.';
 const LOCATION_REASON =
   'While a run is active, Kegaroo shares your position with your dairy and notices when you reach a stop.';
+// The App Store refuses a build without this, since expo-location links the motion framework.
+const MOTION_REASON = 'Kegaroo does not read your motion or fitness activity.';
 
-function apiUrl(): string | undefined {
-  const url = process.env.API_URL?.trim().replace(/\/+$/, '');
-  // Expo sets NODE_ENV to production whenever it bundles for a release.
-  if (
-    process.env.NODE_ENV === 'production' &&
-    !(url?.startsWith('https://') && URL.canParse(url))
-  ) {
-    throw new Error(
-      "A release build needs API_URL set to the server's https address, such as https://api.kegaroo.example",
-    );
-  }
-  return url;
+// Expo sets NODE_ENV to production whenever it bundles for a release. The address goes in that
+// bundle and not in `extra`, which a later step writes from another environment.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL?.trim() ?? '';
+const isSecure = apiUrl.startsWith('https://') && URL.canParse(apiUrl);
+if (process.env.NODE_ENV === 'production' && !isSecure) {
+  throw new Error(
+    "A release build needs EXPO_PUBLIC_API_URL set to the server's https address, such as https://api.kegaroo.example",
+  );
 }
 
 export default ({ config }: ConfigContext): Partial<ExpoConfig> => ({
@@ -25,7 +23,6 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => ({
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
   backgroundColor: colours.page,
-  extra: { apiUrl: apiUrl(), mapboxToken: process.env.MAPBOX_TOKEN },
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
@@ -68,7 +65,7 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => ({
         locationWhenInUsePermission: LOCATION_REASON,
         locationAlwaysAndWhenInUsePermission: LOCATION_REASON,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_REASON,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         isAndroidBackgroundLocationEnabled: false,

@@ -1,7 +1,5 @@
 import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
 import { openSettings } from 'expo-linking';
-import { z } from 'zod';
 import { createApp } from '@/app/root';
 import { createRouteMap } from '@/components/map/createRouteMap';
 import { launch } from '@/contexts/launch';
@@ -10,12 +8,8 @@ import { photoDevice } from '@/services/device/expo/photoDevice';
 import { createPortableDevice } from '@/services/device/expo/portableDevice';
 import { secrets } from '@/services/device/expo/secrets';
 
-const { apiUrl, mapboxToken } = z
-  .object({
-    apiUrl: z.string('Set API_URL to the server’s address, then start the app again.'),
-    mapboxToken: z.string().optional(),
-  })
-  .parse(Constants.expoConfig?.extra);
+const apiUrl = process.env.EXPO_PUBLIC_API_URL?.trim().replace(/\/+$/, '');
+if (!apiUrl) throw new Error('Set EXPO_PUBLIC_API_URL in .env, then run `npm run phone` again.');
 
 const launching = launch({
   ...createPortableDevice(apiUrl),
@@ -25,4 +19,6 @@ const launching = launch({
   location: locationDevice,
 });
 
-registerRootComponent(createApp({ launching, views: { RouteMap: createRouteMap(mapboxToken) } }));
+const RouteMap = createRouteMap(process.env.EXPO_PUBLIC_MAPBOX_TOKEN);
+
+registerRootComponent(createApp({ launching, views: { RouteMap } }));
