@@ -12,7 +12,7 @@ import {
 import { expectSynced, field, group, reachFirstStop } from '@/tests/support/browserStop';
 import { conversationOf, numbered, reply, savedBodies } from '@/tests/support/chat';
 import { createMorning, createRun, createVenues, today } from '@/tests/support/fixtures';
-import { makeJpeg } from '@/tests/support/photos';
+import { makeJpeg, postPhoto } from '@/tests/support/photos';
 
 async function openMessages(page, db) {
   const morning = await createMorning(db);
@@ -147,4 +147,30 @@ test('hundreds of contacts can be searched, and thousands of messages scrolled b
     await expect(shown(page, 'Note 2880')).toBeVisible({ timeout: 100 });
   }).toPass({ intervals: [50] });
   expect(await shown(page, /^Note \d+$/).count()).toBeLessThan(100);
+});
+
+test('a contact’s photo loads in the thread, on a second try if need be', async ({
+  page,
+  db,
+  server,
+}) => {
+  const { dairy, driver } = await createMorning(db);
+  const conversationId = await conversationOf(db, driver, dairy.contactId);
+  const { body } = await postPhoto(await server.signIn(driver), { conversationId });
+  await db.query(
+    `WITH theirs AS (UPDATE photos SET driver_id = NULL WHERE id = $1 RETURNING *)
+     INSERT INTO messages (conversation_id, sender_id, photo_path)
+     SELECT conversation_id, $2, storage_path FROM theirs`,
+    [body.id, dairy.contactId],
+  );
+  await page.route(`${server.url}/photos/*`, (route) => route.abort());
+  await signIn(page, driver);
+  await openTab(page, 'Messages');
+  await expect(dairyRow(page)).toContainText('Photo');
+  await dairyRow(page).click();
+  await expect(button(page, 'Photo not loaded. Try again')).toBeVisible();
+
+  await page.unrouteAll();
+  await group(page, 'From Dispatch').getByRole('button').click();
+  await expect(page.getByRole('img', { name: 'Photo' }).first()).toBeVisible();
 });
