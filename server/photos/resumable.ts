@@ -34,7 +34,9 @@ export function resumableUploads(
     name: string,
   ): Promise<FinishAnswer> {
     const { id } = photo;
-    const upload = await store.getUpload(name).catch(() => null);
+    const held = await store.getUpload(name).catch(() => null);
+    // The phone may have made the file again since it began, and the two must not be joined.
+    const upload = (held?.metadata?.sha256 ?? photo.sha256) === photo.sha256 ? held : null;
     const storagePath = await asDriver(pool, driverId, (db) => judgePhoto(db, photo));
     if (storagePath) return { id, syncState: 'synced', storagePath };
     if (!upload || upload.offset !== upload.size) {
