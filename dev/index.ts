@@ -7,7 +7,7 @@ import { launch } from '@/contexts/launch';
 import { createPortableDevice } from '@/services/device/expo/portableDevice';
 import { installCanvasCamera } from './camera/canvasCamera';
 import { installQrDecoder } from './camera/qrDecoder';
-import type { PageSettings } from './pageSettings';
+import { readPageSettings } from './pageSettings';
 import { mountPanel } from './panel/mountPanel';
 import { locationDevice } from './standIns/location';
 import { photoDevice } from './standIns/photoDevice';
@@ -16,7 +16,7 @@ import { RouteMap } from './standIns/RouteMap';
 import { secrets } from './standIns/secrets';
 import { openSettings } from './standIns/settingsLink';
 
-const settings: PageSettings = window.kegarooSettings ?? {};
+const settings = readPageSettings();
 const apiUrl = settings.apiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? window.location.origin;
 
 installQrDecoder();

@@ -5,6 +5,8 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
+// A photo that the demo's server saves is not a change to the app.
+config.resolver.blockList = [config.resolver.blockList, /(^|[\\/])dev[\\/]data[\\/]/].flat();
 // SQLite and the QR decoder are WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
 

@@ -15,3 +15,12 @@ declare global {
     kegarooCamera?: CanvasCamera;
   }
 }
+
+/** `?panel=off` gives the app alone, on the browser's own camera, position and network. */
+export function readPageSettings(): PageSettings {
+  const alone = new URLSearchParams(window.location.search).get('panel') === 'off';
+  return {
+    ...(alone && { panel: false, cameraScene: { kind: 'webcam' } }),
+    ...window.kegarooSettings,
+  };
+}

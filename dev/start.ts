@@ -46,6 +46,7 @@ async function start(): Promise<void> {
 Kegaroo is ready at http://localhost:${appPort}
 
   Sign in   ${email} / ${password} (more in dev/logins.json)
+  App alone http://localhost:${appPort}/?panel=off (the browser's own camera and location)
   API       ${apiUrl}
   Database  ${instance.database}
 

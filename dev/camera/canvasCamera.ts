@@ -5,6 +5,9 @@ const FRAME_MS = 66;
 export interface CanvasCamera {
   /** Resolves once the scene is in the picture. */
   show(scene: CameraScene): Promise<void>;
+  /** Someone who automates the page had already put a camera of their own in the browser's place. */
+  wasScripted: boolean;
+  browserPermission(): Promise<PermissionStatus>;
 }
 
 /**
@@ -14,6 +17,7 @@ export interface CanvasCamera {
 export function installCanvasCamera(firstScene: CameraScene = { kind: 'nothing' }): CanvasCamera {
   const canvas = document.createElement('canvas');
   const pen = canvas.getContext('2d', { alpha: false })!;
+  const wasScripted = !String(navigator.mediaDevices.getUserMedia).includes('[native code]');
   const openWebcam = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
   let scene = firstScene;
   let picture = drawScene(scene);
@@ -46,6 +50,8 @@ export function installCanvasCamera(firstScene: CameraScene = { kind: 'nothing' 
   };
 
   return {
+    wasScripted,
+    browserPermission: () => queryBrowser({ name: 'camera' }),
     show(next) {
       scene = next;
       picture = drawScene(next);

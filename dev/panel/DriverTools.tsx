@@ -8,10 +8,11 @@ import type { DriverServices } from '@/services/driverServices';
 import type { Readable } from '@/services/store';
 import { driveTo } from './actions';
 import { Action, fold, Hint } from './controls';
-import { askDesk } from './desk';
+import { askDesk, mayPoll } from './desk';
 import type { DairySide } from './deskTypes';
 import type { Hand } from './hand';
 import { Labels } from './Labels';
+import { PhoneSettings } from './PhoneSettings';
 import { Received } from './Received';
 import { nextStep, situationOf, type ScreenInFront } from './situation';
 
@@ -23,9 +24,9 @@ function useDairySide(driverId: string, runDate?: string): DairySide | null {
     let watching = true;
     async function poll(): Promise<void> {
       const query = new URLSearchParams({ driverId, date: runDate ?? localDate(new Date()) });
-      const latest = document.hidden
-        ? null
-        : await askDesk<DairySide>(`dairy?${query}`).catch(() => null);
+      const latest = mayPoll()
+        ? await askDesk<DairySide>(`dairy?${query}`).catch(() => null)
+        : null;
       if (!watching) return;
       if (latest) setSide(latest);
       setTimeout(poll, POLL_MS);
@@ -68,6 +69,7 @@ export function DriverTools({
       </section>
       {view.runs.size > 0 && <Labels hand={hand} situation={situation} />}
       <Received driverId={id} side={side} />
+      <PhoneSettings hand={hand} />
     </>
   );
 }

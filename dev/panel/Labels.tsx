@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
-import { fold, Section, Switch } from './controls';
+import { fold, Section } from './controls';
 import type { Hand } from './hand';
+import { allowCamera } from './permissions';
 import type { Situation } from './situation';
 
 export function Labels({ hand, situation }: { hand: Hand; situation: Situation }): ReactElement {
@@ -10,6 +11,7 @@ export function Labels({ hand, situation }: { hand: Hand; situation: Situation }
   const { stop, rows, wrongLabels } = situation;
 
   function hold(codes: string[]): void {
+    allowCamera(hand, true);
     hand.hold(codes);
     fold();
   }
@@ -53,13 +55,6 @@ export function Labels({ hand, situation }: { hand: Hand; situation: Situation }
         <h3>Wrong kegs</h3>
         <div className="chips">{wrongLabels.map(({ code, name }) => chip(code, name))}</div>
       </div>
-      <Switch
-        icon="videocam"
-        label="Real webcam"
-        detail={webcam ? 'When the camera next opens' : undefined}
-        on={webcam}
-        onChange={hand.setWebcam}
-      />
     </Section>
   );
 }

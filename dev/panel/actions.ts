@@ -1,9 +1,12 @@
-import { driveVan, vanPosition } from '@/dev/standIns/van';
+import { getDistance } from 'geolib';
+import { driveVan, parkVan, vanPosition } from '@/dev/standIns/van';
 import type { Coordinates } from '@/domain/model';
 import type { StopView } from '@/domain/work/view';
 import type { Account } from '@/services/account';
 import { askDesk } from './desk';
 import type { Login } from './deskTypes';
+
+const LONGEST_DRIVE_METRES = 5_000;
 
 const afterRender = (): Promise<void> => new Promise((done) => setTimeout(done));
 
@@ -29,6 +32,8 @@ export async function signOut(account: Account): Promise<void> {
 
 export async function driveTo({ venue }: StopView): Promise<void> {
   const from = vanPosition.getState();
+  // The browser may have put the van in another city.
+  if (from && getDistance(from, venue) > LONGEST_DRIVE_METRES) return parkVan(venue);
   const streets = await askDesk<Coordinates[]>('streets', { from, to: venue });
   await driveVan([...streets, venue]);
 }

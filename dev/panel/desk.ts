@@ -12,3 +12,8 @@ export async function askDesk<Answer>(path: string, body?: object): Promise<Answ
   if (response?.ok && answer) return answer;
   throw new Error(answer?.message ?? 'The demo isn’t answering. Is npm run dev still running?');
 }
+
+/** Not from a hidden page, nor from a browser that has itself been taken offline. */
+export function mayPoll(): boolean {
+  return !document.hidden && navigator.onLine;
+}

@@ -12,17 +12,18 @@ interface HandState {
   /** The first is in view, and the others wait their turn. */
   codes: string[];
   webcam: boolean;
+  cameraAllowed: boolean;
 }
 
 export interface Hand {
   state: Readable<HandState>;
   hold(codes: string[]): void;
   heardBeep(): void;
-  setWebcam(webcam: boolean): void;
+  setCamera(change: Partial<Omit<HandState, 'codes'>>): void;
 }
 
 export function createHand(camera: CanvasCamera): Hand {
-  const state = createStore<HandState>(() => ({ codes: [], webcam: false }));
+  const state = createStore<HandState>(() => ({ codes: [], webcam: false, cameraAllowed: true }));
   const loweredAt = new Map<string | undefined, number>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -30,7 +31,9 @@ export function createHand(camera: CanvasCamera): Hand {
     clearTimeout(timer);
     loweredAt.set(state.getState().codes[0], Date.now());
     state.setState({ codes });
-    if (state.getState().webcam) return void camera.show({ kind: 'webcam' });
+    const { cameraAllowed, webcam } = state.getState();
+    if (!cameraAllowed) return void camera.show({ kind: 'denied' });
+    if (webcam) return void camera.show({ kind: 'webcam' });
 
     const [code] = codes;
     const wait = (loweredAt.get(code) ?? 0) + AWAY_MS - Date.now();
@@ -46,8 +49,8 @@ export function createHand(camera: CanvasCamera): Hand {
       clearTimeout(timer);
       timer = setTimeout(() => hold(state.getState().codes.slice(1)), LINGER_MS);
     },
-    setWebcam(webcam) {
-      state.setState({ webcam });
+    setCamera(change) {
+      state.setState(change);
       hold([]);
     },
   };

@@ -14,9 +14,10 @@ import type { Device } from '@/services/device/types';
 import type { Readable } from '@/services/store';
 import { palette } from '@/theme/palette';
 import { attempt } from './controls';
-import { askDesk } from './desk';
+import { askDesk, mayPoll } from './desk';
 import { createHand, type Hand } from './hand';
 import { Panel } from './Panel';
+import { followBrowser } from './permissions';
 import { withSignal } from './signal';
 import type { ScreenInFront } from './situation';
 
@@ -32,6 +33,7 @@ interface PanelParts {
 export function mountPanel({ device, camera, navigationRef }: PanelParts): Launch {
   const hand = createHand(camera);
   takeOverLocation(DEPOT);
+  followBrowser(hand, camera);
   const launching = launch({
     ...device,
     ...withSignal(device),
@@ -89,7 +91,7 @@ function keepDayReady(launching: Launch): void {
     if (typeof services !== 'string')
       await services.account.state.getState().driver?.work.refresh();
   }
-  const checkIfShown = (): unknown => document.hidden || attempt(check);
+  const checkIfShown = (): unknown => mayPoll() && attempt(check);
   document.addEventListener('visibilitychange', checkIfShown);
   setInterval(checkIfShown, DAY_CHECK_MS);
   checkIfShown();

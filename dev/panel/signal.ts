@@ -1,6 +1,6 @@
 /** The phone's signal. Cutting it fails all traffic to the API, also what is already under way. */
 import { createStore } from 'zustand/vanilla';
-import type { Device } from '@/services/device/types';
+import type { Device, DeviceSocket } from '@/services/device/types';
 
 const CUT_KEY = 'kegaroo.signalCut';
 
@@ -35,6 +35,13 @@ function interceptRequests(apiUrl: string): void {
   };
 }
 
+/** Closing a real one as it dials would log a warning with the access token in it. */
+function deadSocket(): DeviceSocket {
+  const socket = { send() {}, close() {}, onmessage: null, onerror: null, onclose() {} };
+  setTimeout(() => socket.onclose());
+  return socket;
+}
+
 export function withSignal({ apiUrl, network }: Device): Pick<Device, 'network' | 'openSocket'> {
   interceptRequests(apiUrl);
   return {
@@ -49,12 +56,12 @@ export function withSignal({ apiUrl, network }: Device): Pick<Device, 'network' 
       },
     },
     openSocket(url) {
+      if (!signal.getState()) return deadSocket();
       const socket = new WebSocket(url);
       socket.addEventListener(
         'close',
         signal.subscribe(() => socket.close()),
       );
-      if (!signal.getState()) socket.close();
       return socket;
     },
   };

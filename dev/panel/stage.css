@@ -58,18 +58,18 @@
 }
 
 @media not (min-width: 800px) {
-  /* No wider than the app's gutter, so that it covers no control. */
+  /* Narrower than the app's gutter, so that it covers no control. */
   #demo-panel .handle {
     position: fixed;
     top: 42%;
     right: 0;
-    width: 16px;
+    width: 14px;
     height: 96px;
     border-radius: 10px 0 0 10px;
     background: var(--primary);
     color: var(--page);
     font:
-      11px/16px Inter_800ExtraBold,
+      10px/14px Inter_800ExtraBold,
       sans-serif;
     letter-spacing: 0.14em;
     text-transform: uppercase;
@@ -88,9 +88,17 @@
     max-width: 480px;
     max-height: 92dvh;
     margin: auto;
-    padding: 14px 12px;
+    padding: 0 12px 14px;
     border-top: 1px solid var(--line);
     border-radius: 28px 28px 0 0;
+    background: var(--bar);
+  }
+
+  #demo-panel aside > header {
+    position: sticky;
+    top: 0;
+    z-index: 1;
+    padding: 12px 0 6px;
     background: var(--bar);
   }
 

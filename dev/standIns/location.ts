@@ -3,7 +3,7 @@ import type { Fix } from '@/domain/tracking/fix';
 import { createFixInbox } from '@/services/device/fixInbox';
 import type { LocationDevice } from '@/services/device/location';
 import { showNote } from './note';
-import { vanPosition } from './van';
+import { locationAllowed, vanPosition } from './van';
 
 const REPEAT_MS = 5_000;
 const ACCESS = { granted: 'precise', prompt: 'askable', denied: 'refused' } as const;
@@ -13,6 +13,7 @@ let browserPosition: GeolocationCoordinates | null = null;
 let endUpdates: (() => void) | null = null;
 
 function currentFix(): Fix | null {
+  if (!locationAllowed.getState()) return null;
   const van = vanPosition.getState();
   if (van) return { ...van, accuracy: 5, takenAt: Date.now() };
   if (!browserPosition) return null;
@@ -51,7 +52,7 @@ function beginUpdates(): () => void {
 
 export const locationDevice: LocationDevice = {
   async access() {
-    if (vanPosition.getState()) return 'precise';
+    if (vanPosition.getState()) return locationAllowed.getState() ? 'precise' : 'refused';
     return ACCESS[(await navigator.permissions.query({ name: 'geolocation' })).state];
   },
   async askPermission() {

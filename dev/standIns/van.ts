@@ -12,6 +12,9 @@ const METRES_A_SECOND = 120;
 type VanPosition = Pick<Fix, 'lat' | 'lng' | 'speed' | 'heading'>;
 
 export const vanPosition = createStore<VanPosition | null>(() => null);
+/** Whether the phone in the van lets the app know where it is. */
+export const locationAllowed = createStore(() => true);
+
 let journey = 0;
 
 /** Puts the van there at once, and ends any drive. */
