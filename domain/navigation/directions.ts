@@ -33,15 +33,23 @@ export interface RouteRequest {
 }
 
 /**
- * The stop that the driver is at, or else the first still open. One that they arrived at and then
- * drove away from, as at a red light outside it, waits for its turn.
+ * A run's next stop, on every screen: the one that the driver is at, or else the first still open.
+ * One that they arrived at and then left, as at a red light outside it, waits for its turn.
  */
 export function destinationOf<Placed extends PlacedStop>(
   stops: Placed[],
   driver: Coordinates | null,
 ): Placed | null {
-  const here = stops.find((stop) => stop.status === 'arrived' && (!driver || isAt(stop, driver)));
-  return here ?? stops.find(isOpen) ?? null;
+  const latestFirst = [...stops].sort((a, b) => lastSeenAt(b) - lastSeenAt(a));
+  // With no position, as in a basement, they are wherever they last arrived or confirmed.
+  const nearby = driver
+    ? latestFirst.filter((stop) => isAt(stop, driver))
+    : latestFirst.slice(0, 1);
+  return nearby.find(({ status }) => status === 'arrived') ?? stops.find(isOpen) ?? null;
+}
+
+function lastSeenAt({ arrivedAt, completedAt }: PlacedStop): number {
+  return new Date(completedAt ?? arrivedAt ?? 0).getTime();
 }
 
 /** An automatic arrival can still leave a turn or two. At the door, none is left. */

@@ -1,4 +1,5 @@
 import type { KegEventKind, Run, Stop } from '@/domain/model';
+import { destinationOf } from '@/domain/navigation/directions';
 import { needsAttention, type UnsyncedItem } from '@/domain/unsynced';
 import type { WorkEntry } from './entries';
 import { replay, type PhoneWork } from './replay';
@@ -54,7 +55,7 @@ export function buildView(work: PhoneWork): WorkView {
       ...run,
       stops,
       openStops,
-      nextStop: openStops.find(({ status }) => status === 'arrived') ?? openStops[0] ?? null,
+      nextStop: destinationOf(stops, null),
       plannedDeliver: stops.reduce((sum, stop) => sum + stop.plannedDeliver, 0),
       plannedCollect: stops.reduce((sum, stop) => sum + stop.plannedCollect, 0),
       dairyScans: scansAt(run.id),

@@ -5,11 +5,12 @@ import { away, fixAt } from '@/tests/support/locationDevice';
 
 const CORNER = { lat: -37.8146, lng: 144.9617 };
 
-/** Each stop is its metres along one street, and its status. Ids count from 1. */
+/** Each stop is its metres along one street, its status and when it was reached. Ids count from 1. */
 const street = (...stops) =>
-  stops.map(([metres, status = 'pending'], n) => ({
+  stops.map(([metres, status = 'pending', minute = 10], n) => ({
     id: n + 1,
     status,
+    arrivedAt: status === 'pending' ? null : `2027-01-06T18:${minute}:00.000Z`,
     venue: away(CORNER, metres),
   }));
 const reached = (stops, metres, given = {}) =>
@@ -57,8 +58,8 @@ describe('automatic arrival', () => {
   });
 });
 
-describe('the stop that Navigate leads to', () => {
-  const stops = street([0, 'completed'], [500, 'problem'], [1000], [1500, 'arrived']);
+describe('the next stop', () => {
+  const stops = street([0, 'completed'], [500, 'problem'], [1000], [1500, 'arrived', 20]);
 
   test('is the arrived one while the driver is there, or may be', () => {
     expect(destinationOf(stops, away(CORNER, 1450)).id).toBe(4);
@@ -67,6 +68,17 @@ describe('the stop that Navigate leads to', () => {
 
   test('is the first open one once they have driven on', () => {
     expect(destinationOf(stops, away(CORNER, 1300)).id).toBe(3);
+  });
+
+  test('is the one arrived last, if two are', () => {
+    const laneway = street([0, 'arrived', 10], [40, 'arrived', 11]);
+    expect(destinationOf(laneway, CORNER).id).toBe(2);
+    expect(destinationOf(laneway, null).id).toBe(2);
+  });
+
+  test('is not one passed on the way to the last, when a basement hides the position', () => {
+    const passed = street([0, 'completed', 20], [500], [1000, 'arrived', 10]);
+    expect(destinationOf(passed, null).id).toBe(2);
   });
 
   test('is none when no stop is open', () => {
