@@ -13,7 +13,8 @@ const CATALOGUE = {
   too_many_attempts: [429, 'Too many attempts. Wait a few minutes, then try again.'],
   internal_error: [500, 'Something went wrong on the server. Try again soon.'],
   unavailable: [503, 'The server is not available. Try again soon.'],
-  not_saved: [507, 'This could not be saved on your phone. Free some space, then try again.'],
+  phone_full: [507, 'Your phone is too full to save this. Free some space, then try again.'],
+  not_saved: [500, 'This could not be saved on your phone. Try again, or restart the phone.'],
   id_reused: [409, 'Something else was already saved in this item’s place.'],
 
   unknown_run: [422, 'This run is not one of yours.'],

@@ -1,4 +1,5 @@
 import { errorBodySchema, isPermanent, refusal, type ErrorBody } from '@/domain/errors';
+import { isOutOfSpace } from '@/services/storage/faults';
 
 /** Our server said no, in its own error shape. */
 export class ApiError extends Error {
@@ -29,9 +30,10 @@ export function isRejection(error: unknown): error is ApiError {
   return error instanceof ApiError && isPermanent(error.status);
 }
 
-/** A failure in a driver's words. What is not the server's or the link's is the phone's storage. */
+/** A failure in a driver's words. What is not the server's or the link's is the phone's own. */
 export function explain(error: unknown): string {
   if (error instanceof ApiError || error instanceof NoAnswerError) return error.message;
+  if (isOutOfSpace(error)) return refusal('phone_full').message;
   console.warn(error);
-  return refusal('not_saved').message;
+  return 'Something went wrong on your phone. Try again, or restart the phone.';
 }

@@ -3,7 +3,7 @@ import { FREE_BYTES_MIN } from '@/domain/photos/sizes';
 import type { PhotoDevice } from '@/services/device/photos';
 
 export const PHONE_FULL = refusal(
-  'not_saved',
+  'phone_full',
   'Your phone is too full to keep this photo. Free some space, then try again.',
 );
 export const CAPTURE_FAILED = 'The camera didn’t take that photo. Try again.';

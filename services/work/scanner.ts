@@ -1,4 +1,4 @@
-import { isRefusal, refusal, type Refusal } from '@/domain/errors';
+import { isRefusal, type Refusal } from '@/domain/errors';
 import { storableText } from '@/domain/fields';
 import { matchKeg, type CodeSource } from '@/domain/kegCodes';
 import type { Coordinates, ListedKeg } from '@/domain/model';
@@ -10,6 +10,7 @@ import {
   type ScanTarget,
 } from '@/domain/work/scanResult';
 import type { DriverCore } from '@/services/driverCore';
+import { notSaved } from '@/services/storage/faults';
 import type { WorkService } from './workService';
 
 // The longest that a driver stands holding a keg while the phone asks for fresher facts.
@@ -45,10 +46,9 @@ export function createScanner(
     text: string,
     source: CodeSource,
   ): Promise<ScanResult> {
-    const keg = await work.kegsResembling(text).then(
-      (candidates) => matchKeg(candidates, text, source),
-      () => refusal('not_saved'),
-    );
+    const keg = await work
+      .kegsResembling(text)
+      .then((candidates) => matchKeg(candidates, text, source), notSaved);
     return isRefusal(keg) ? refuse(target, text, keg) : save(target, keg);
   }
 
