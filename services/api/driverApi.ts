@@ -12,7 +12,7 @@ export interface DriverApi {
    * more with a fresh token. A 403 ends the sign-in.
    */
   authorised<Result>(attempt: (accessToken: string) => Promise<Result>): Promise<Result>;
-  /** After this, nothing more is sent. */
+  /** Cuts short what is under way. A late answer could write over what the next sign-in has saved. */
   close(): void;
 }
 
@@ -35,14 +35,15 @@ export function createDriverApi({
 }: DriverApiParts): DriverApi {
   let held: Tokens | null = null;
   let renewal: Promise<Tokens> | null = null;
-  let closed = false;
+  const closing = new AbortController();
+  const { signal } = closing;
 
   function assertOpen(): void {
-    if (closed) throw new NoAnswerError();
+    if (signal.aborted) throw new NoAnswerError();
   }
 
   function turnAway(error: ApiError): never {
-    if (!closed) onTurnedAway(error.message);
+    if (!signal.aborted) onTurnedAway(error.message);
     throw error;
   }
 
@@ -59,9 +60,11 @@ export function createDriverApi({
       const request = { method: 'POST', url: '/auth/refresh', data: { refreshToken } };
       const tokens = await send(request, tokensSchema);
       assertOpen();
-      // Using the new tokens revokes the old, so they must be safely stored first.
-      await vault.write(driverId, tokens);
-      return (held = tokens);
+      // Using the new refresh token revokes the stored one, so it is taken up only once it is stored.
+      return (held = await vault.write(driverId, tokens).then(
+        () => tokens,
+        () => ({ ...tokens, refreshToken }),
+      ));
     } catch (error) {
       if (hasStatus(error, 401)) turnAway(error);
       throw error;
@@ -82,14 +85,15 @@ export function createDriverApi({
     } catch (error) {
       if (hasStatus(error, 403)) turnAway(error);
       throw error;
+    } finally {
+      assertOpen();
     }
   };
 
   return {
     authorised,
-    send: (request, answer) => authorised((token) => send(withToken(request, token), answer)),
-    close() {
-      closed = true;
-    },
+    send: (request, answer) =>
+      authorised((token) => send(withToken({ signal, ...request }, token), answer)),
+    close: () => closing.abort(),
   };
 }

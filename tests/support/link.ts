@@ -16,6 +16,8 @@ export type Fault =
   | 'straggle'
   /** The answer is held back a little, so that others overtake it. */
   | 'dawdle'
+  /** The answer is held back until `release`. */
+  | 'hold'
   /** A café's Wi-Fi answers 200 with its own page. */
   | 'portal'
   /** No answer ever comes. */
@@ -33,6 +35,7 @@ export async function openLink(serverUrl: string) {
   const { hostname: host, port } = new URL(serverUrl);
   const sockets = new Set<Duplex>();
   const inFlight = new Set<Promise<unknown>>();
+  const held: (() => void)[] = [];
   let isCut = false;
 
   async function forward({ method, url, headers }: IncomingMessage, body: Buffer) {
@@ -58,6 +61,7 @@ export async function openLink(serverUrl: string) {
     if (link.roundTripMs) await sleep(link.roundTripMs / 2);
 
     if (fault === 'dawdle') await sleep(HELD_MS);
+    if (fault === 'hold') await new Promise<void>((resolve) => held.push(resolve));
     if (fault === 'lose-answer') return response.destroy();
     // A kept connection would outlive a killed phone here, since every phone shares Node's agent.
     response.writeHead(answer.status, { ...answer.headers, connection: 'close' }).end(answer.body);
@@ -88,6 +92,10 @@ export async function openLink(serverUrl: string) {
     requests: [] as SeenRequest[],
     roundTripMs: 0,
     faultFor: (_request: SeenRequest): Fault => 'none',
+    heldCount: () => held.length,
+    release() {
+      for (const resume of held.splice(0)) resume();
+    },
     cut() {
       isCut = true;
       for (const socket of sockets) socket.destroy();
@@ -99,6 +107,7 @@ export async function openLink(serverUrl: string) {
     drained: () => Promise.all(inFlight),
     async close() {
       link.cut();
+      link.release();
       await Promise.all([link.drained(), once(proxy.close(), 'close')]);
     },
   };
