@@ -2,6 +2,8 @@ import type { SyncState } from './model';
 
 export type LaneName = 'work' | 'photos' | 'messages' | 'pings';
 
+export type ItemIds = ReadonlySet<string>;
+
 /** Something written on the phone first, and what has become of it. */
 export interface Queued<Payload> {
   id: string;
@@ -26,4 +28,9 @@ export interface UnsyncedItem {
 
 export function needsAttention({ syncState, dismissed }: Queued<unknown>): boolean {
   return syncState !== 'synced' && !dismissed;
+}
+
+/** An item can be acked between being shown to the driver and being discarded, and then it stays. */
+export function unsyncedAmong(ids: ItemIds): (item: Queued<unknown>) => boolean {
+  return ({ id, syncState }) => ids.has(id) && syncState !== 'synced';
 }

@@ -34,7 +34,8 @@ export function useSyncSheet(): SyncSheetModel {
     error,
     retry: () => run(() => outbox.retryNow().then(() => setRetried(true))),
     dismiss: (items) =>
-      void Promise.all(items.map((item) => outbox.dismiss(item)))
+      void outbox
+        .dismiss(items)
         .then(() => null, explain)
         .then(setError),
   };

@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { profileSchema, tokensSchema, type Credentials, type Profile } from '@/domain/auth';
+import type { UnsyncedItem } from '@/domain/unsynced';
 import { createDriverApi } from '@/services/api/driverApi';
 import { explain } from '@/services/api/errors';
 import { createTokenVault } from '@/services/api/tokenVault';
@@ -24,8 +25,11 @@ export interface Account {
   state: Readable<AccountState>;
   /** Gives what went wrong, in a driver's words, or null. */
   signIn(credentials: Credentials): Promise<string | null>;
-  /** Answers false, and does nothing, if anything is unsynced and may not be discarded. */
-  signOut(options: { discardUnsynced: boolean }): Promise<boolean>;
+  /**
+   * Deletes what the driver was shown and agreed to lose, and nothing else. If anything more is
+   * unsynced by now, it does nothing and answers false.
+   */
+  signOut(discarding?: readonly UnsyncedItem[] | { discardUnsynced: boolean }): Promise<boolean>;
 }
 
 type PhoneCore = Omit<DriverCore, 'driverId' | 'api' | 'cache'>;
@@ -56,8 +60,14 @@ export async function openAccount(
   const forget = (): Promise<unknown> =>
     Promise.allSettled([phoneCache.remove(SIGNED_IN_KEY), vault.clear()]);
 
-  async function end(driver: DriverServices, endedBecause: string | null): Promise<void> {
+  async function end(
+    driver: DriverServices,
+    endedBecause: string | null,
+    discarding: readonly UnsyncedItem[] = [],
+  ): Promise<void> {
     await driver.stop();
+    // What a full disk won't let go of waits for this driver, as it does after an expired sign-in.
+    await driver.outbox.discard(discarding).catch(() => undefined);
     await forget();
     state.setState({ driver: null, endedBecause });
   }
@@ -91,14 +101,16 @@ export async function openAccount(
           return null;
         })
         .catch(explain),
-    signOut: ({ discardUnsynced }) =>
+    signOut: (given = []) =>
       turn.runExclusive(async () => {
         const { driver } = state.getState();
         if (!driver) return true;
-        if (!discardUnsynced && driver.outbox.unsynced.getState().length > 0) return false;
+        const unsynced = driver.outbox.unsynced.getState();
+        const discarding = 'length' in given ? given : unsynced.filter(() => given.discardUnsynced);
+        const agreed = new Set(discarding.map(({ id }) => id));
+        if (unsynced.some(({ id }) => !agreed.has(id))) return false;
         await revoke(driver.profile.getState().id);
-        await end(driver, null);
-        if (discardUnsynced) await driver.discard();
+        await end(driver, null, discarding);
         return true;
       }),
   };

@@ -28,8 +28,6 @@ export interface DriverServices {
   history: HistoryService;
   outbox: Outbox;
   stop(): Promise<void>;
-  /** After `stop`: deletes all that is unsynced. */
-  discard(): Promise<void>;
 }
 
 export async function openDriverServices(
@@ -47,6 +45,7 @@ export async function openDriverServices(
 
   const profile = createStore(() => known);
   const profileUpdates = createRetryLoop(async () => {
+    if (!device.activity.isInForeground()) return false;
     const fresh = await api.send({ url: '/me' }, profileSchema);
     await cache.write(PROFILE_KEY, fresh);
     profile.setState(fresh, true);
@@ -76,9 +75,6 @@ export async function openDriverServices(
       profileUpdates.stop();
       for (const unsubscribe of subscriptions) unsubscribe();
       await Promise.allSettled(Object.values(lanes).map((lane) => lane.stop()));
-    },
-    async discard() {
-      await Promise.all(Object.values(lanes).map((lane) => lane.discard()));
     },
   };
 }

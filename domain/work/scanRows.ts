@@ -15,13 +15,29 @@ export function syncStatusOf(id: string, queue: QueueById): SyncStatus {
   return { syncState: queued?.syncState ?? 'synced', rejectReason: queued?.rejectReason ?? null };
 }
 
-/** Scans that count, and with them those that don't, so that none vanishes unexplained. */
+type Scan = KegEvent | RecordOf<'keg_event'>;
+
+/** The scans that the rules refuse and the driver has not taken back. */
+function uncountedScans(state: WorkState, queue: QueueById): Scan[] {
+  const scans = new Map<string, Scan>();
+  for (const {
+    id,
+    payload: { record },
+  } of queue.values()) {
+    if (record.action === 'keg_event' && !state.events.has(id)) scans.set(id, record);
+    if (record.action === 'undo') scans.delete(record.eventId);
+  }
+  return [...scans.values()];
+}
+
+/**
+ * Scans that count, in the order made whatever the clock did. Those that don't are put among them
+ * by their time, so that none vanishes unexplained.
+ */
 export function listScans(state: WorkState, queue: QueueById): ScanRow[] {
-  const scans: (KegEvent | RecordOf<'keg_event'>)[] = [...state.events.values()].filter(
-    ({ undoneAt }) => !undoneAt,
-  );
-  for (const { id, payload } of queue.values()) {
-    if (payload.record.action === 'keg_event' && !state.events.has(id)) scans.push(payload.record);
+  const scans: Scan[] = [...state.events.values()].filter(({ undoneAt }) => !undoneAt);
+  for (const scan of uncountedScans(state, queue).reverse()) {
+    scans.splice(scans.findLastIndex(({ at }) => at < scan.at) + 1, 0, scan);
   }
 
   const rows: ScanRow[] = [];
@@ -33,5 +49,5 @@ export function listScans(state: WorkState, queue: QueueById): ScanRow[] {
     const canUndo = !isRefusal(undoScan(state, { eventId: id, at }));
     rows.push({ id, runId, stopId, keg, kind, at, counted, canUndo, syncState, rejectReason });
   }
-  return rows.sort((a, b) => Number(a.at > b.at) - Number(a.at < b.at));
+  return rows;
 }

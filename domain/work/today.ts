@@ -7,9 +7,18 @@ export function localDate(instant: Date | string): string {
   return dayjs(instant).format('YYYY-MM-DD');
 }
 
+/**
+ * A phone whose battery went flat can wake up years ago. Its scans would then be older than moves
+ * that it already knows of, and be rejected, so the time is never before the last download.
+ */
+export function plausibleNow({ downloaded }: WorkView, now: Date): Date {
+  return downloaded && now < new Date(downloaded.at) ? new Date(downloaded.at) : now;
+}
+
 /** Today's runs in driving order, or null when the phone has not yet been told of today. */
-export function runsOfToday({ runs, downloaded }: WorkView, now: Date): RunView[] | null {
-  const today = localDate(now);
+export function runsOfToday(view: WorkView, now: Date): RunView[] | null {
+  const { runs, downloaded } = view;
+  const today = localDate(plausibleNow(view, now));
   const listed = [...runs.values()].filter(
     (run) =>
       run.date === today ||
@@ -17,7 +26,7 @@ export function runsOfToday({ runs, downloaded }: WorkView, now: Date): RunView[
       // A run that ends after midnight still has its van to unload.
       (run.finishedAt !== null && localDate(run.finishedAt) === today),
   );
-  const yesterday = localDate(dayjs(now).subtract(1, 'day').toDate());
+  const yesterday = localDate(dayjs(today).subtract(1, 'day').toDate());
   const coversToday = downloaded?.date === today || downloaded?.date === yesterday;
   if (listed.length === 0 && !coversToday) return null;
   return listed.sort((a, b) => sortKey(a).localeCompare(sortKey(b)));

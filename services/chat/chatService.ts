@@ -1,10 +1,9 @@
-import { createStore } from 'zustand/vanilla';
 import type { ServerFrame } from '@/domain/chat/frames';
+import { createDownloadLoop } from '@/services/api/downloadLoop';
 import { explain } from '@/services/api/errors';
 import type { Unsubscribe } from '@/services/device/types';
 import type { DriverCore } from '@/services/driverCore';
 import type { Lane } from '@/services/outbox/lanes';
-import { createRetryLoop } from '@/services/outbox/retryLoop';
 import type { PhotoService } from '@/services/photos/photoService';
 import type { Readable } from '@/services/store';
 import type { WorkService } from '@/services/work/workService';
@@ -39,20 +38,13 @@ export async function openChat(
   const composer = await openComposer(core, inbox, photos);
   const threads = createThreads(core, inbox, composer.clearOut);
 
-  const downloadError = createStore<string | null>(() => null);
   let listsWanted = 0;
-  const downloads = createRetryLoop(async () => {
-    try {
-      const wanted = listsWanted;
-      if (wanted > 0) await inbox.download();
-      listsWanted -= wanted;
-      await threads.catchUp();
-      downloadError.setState(null);
-      return false;
-    } catch (error) {
-      downloadError.setState(explain(error));
-      throw error;
-    }
+  const downloads = createDownloadLoop(async () => {
+    const wanted = listsWanted;
+    if (wanted > 0) await inbox.download();
+    listsWanted -= wanted;
+    await threads.catchUp();
+    return false;
   });
 
   function refresh(): Promise<void> {
@@ -105,7 +97,7 @@ export async function openChat(
     dismiss: composer.dismiss,
     discard: composer.discard,
     threads: threads.byConversation,
-    downloadError,
+    downloadError: downloads.error,
     refresh,
     watch(conversationId) {
       const unwatch = threads.watch(conversationId);

@@ -1,16 +1,15 @@
 /** What the driver writes: drafts, and the outbox's lane of messages. No network. */
-import { createStore } from 'zustand/vanilla';
 import { messageBodyField } from '@/domain/chat/messages';
 import type { Outgoing, OutgoingItem } from '@/domain/chat/outgoing';
 import { invalidInput } from '@/domain/errors';
-import { needsAttention, type UnsyncedItem } from '@/domain/unsynced';
-import { explain } from '@/services/api/errors';
+import { needsAttention, unsyncedAmong, type UnsyncedItem } from '@/domain/unsynced';
 import type { DriverCore } from '@/services/driverCore';
 import type { Lane } from '@/services/outbox/lanes';
 import { openQueue, type Queue } from '@/services/outbox/queue';
 import type { PhotoService } from '@/services/photos/photoService';
+import { notSaved } from '@/services/storage/faults';
 import { openSavedStore } from '@/services/storage/savedStore';
-import type { Readable } from '@/services/store';
+import { derive, type Readable } from '@/services/store';
 import type { Inbox } from './inbox';
 import { followPhotos } from './photoMessages';
 import type { IsFiled } from './threads';
@@ -52,10 +51,9 @@ export async function openComposer(
     at: payload.writtenAt,
     rejectReason,
   });
-  const listUnsynced = (): readonly UnsyncedItem[] =>
-    queue.items.getState().filter(needsAttention).map(describe);
-  const unsynced = createStore(listUnsynced);
-  queue.items.subscribe(() => unsynced.setState(listUnsynced(), true));
+  const unsynced = derive([queue.items], () =>
+    queue.items.getState().filter(needsAttention).map(describe),
+  );
 
   const draftOf = (conversationId: string): string => drafts.getState()[conversationId] ?? '';
 
@@ -69,7 +67,10 @@ export async function openComposer(
     if (error) return invalidInput(error).message;
     const writtenAt = clock.now().toISOString();
     const payload = { conversationId, body, photo: null, writtenAt, sentAt: null };
-    return queue.add([{ id: device.newId(), payload }]).then(() => null, explain);
+    return queue.add([{ id: device.newId(), payload }]).then(
+      () => null,
+      (failure) => notSaved(failure).message,
+    );
   }
 
   // Dropping such a message would have its photo make another.
@@ -98,19 +99,17 @@ export async function openComposer(
       return problem;
     },
     clearOut: (isFiled) => queue.remove((item) => isSpent(item, isFiled) && !hasPhotoHere(item)),
-    async dismiss(id) {
-      const item = queue.items.getState().find((queued) => queued.id === id);
-      if (item?.syncState !== 'rejected') return;
-      await Promise.all([queue.update([{ id, dismissed: true }]), photos.dismiss(id)]);
+    async dismiss(ids) {
+      await Promise.all([queue.dismiss(ids), photos.dismiss(ids)]);
     },
     stop() {
       stopFollowing();
       return drafts.close();
     },
-    async discard() {
-      const unsent = queue.items.getState().filter(({ syncState }) => syncState !== 'synced');
-      for (const { id } of unsent.filter(hasPhotoHere)) await photos.release(id);
-      await queue.remove(({ syncState }) => syncState !== 'synced');
+    async discard(ids) {
+      const unsent = queue.items.getState().filter(unsyncedAmong(ids));
+      await photos.release(new Set(unsent.map(({ id }) => id)));
+      await queue.remove(unsyncedAmong(ids));
     },
   };
 }

@@ -21,6 +21,7 @@ export interface PhotoFolder {
 }
 
 export interface PhotoDevice {
+  /** Must not fail for anything wrong with the disk, since the app's launch waits for it. */
   openFolder(driverId: string): Promise<PhotoFolder>;
   freeBytes(): Promise<number>;
   /** Writes a temporary JPEG that is upright, never enlarged and without the original's metadata. */

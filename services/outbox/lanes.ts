@@ -1,38 +1,49 @@
-import { createStore } from 'zustand/vanilla';
-import type { LaneName, UnsyncedItem } from '@/domain/unsynced';
-import type { Readable } from '@/services/store';
+import type { ItemIds, LaneName, UnsyncedItem } from '@/domain/unsynced';
+import { derive, type Readable } from '@/services/store';
 
 /** A service that sends what it queued, in order, and waits for no other lane. */
 export interface Lane {
   unsynced: Readable<readonly UnsyncedItem[]>;
   /** Called at launch, on reconnecting, on foregrounding and on Retry. */
   retryNow(): Promise<void>;
-  /** The driver has read this item's rejection. */
-  dismiss(id: string): Promise<void>;
+  /** The driver has read these items' rejections. */
+  dismiss(ids: ItemIds): Promise<void>;
   /** Ends its timers and subscriptions, without waiting for the network. */
   stop(): Promise<void>;
-  /** After `stop`: deletes what the driver agreed to lose by signing out. */
-  discard(): Promise<void>;
+  /** After `stop`: deletes those of these items that are still unsynced. */
+  discard(ids: ItemIds): Promise<void>;
 }
 
 export interface Outbox {
   /** Every lane's waiting and rejected items. */
   unsynced: Readable<readonly UnsyncedItem[]>;
   retryNow(): Promise<void>;
-  dismiss(item: UnsyncedItem): Promise<void>;
+  dismiss(items: readonly UnsyncedItem[]): Promise<void>;
+  /** Only once the driver's services have stopped. */
+  discard(items: readonly UnsyncedItem[]): Promise<void>;
 }
 
 export function joinLanes(lanes: Record<LaneName, Lane>): Outbox {
   const all = Object.values(lanes);
-  const gather = (): readonly UnsyncedItem[] => all.flatMap((lane) => lane.unsynced.getState());
-  const unsynced = createStore(gather);
-  for (const lane of all) lane.unsynced.subscribe(() => unsynced.setState(gather(), true));
+
+  async function inEachLane(
+    act: 'dismiss' | 'discard',
+    items: readonly UnsyncedItem[],
+  ): Promise<void> {
+    const idsIn = (name: string): ItemIds =>
+      new Set(items.flatMap(({ id, lane }) => (lane === name ? id : [])));
+    await Promise.all(Object.entries(lanes).map(([name, lane]) => lane[act](idsIn(name))));
+  }
 
   return {
-    unsynced,
+    unsynced: derive(
+      all.map((lane) => lane.unsynced),
+      () => all.flatMap((lane) => lane.unsynced.getState()),
+    ),
     async retryNow() {
       await Promise.all(all.map((lane) => lane.retryNow()));
     },
-    dismiss: ({ lane, id }) => lanes[lane].dismiss(id),
+    dismiss: (items) => inEachLane('dismiss', items),
+    discard: (items) => inEachLane('discard', items),
   };
 }

@@ -4,19 +4,25 @@
  */
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import type { LaneName, Queued } from '@/domain/unsynced';
+import type { ItemIds, LaneName, Queued } from '@/domain/unsynced';
+import { byId } from '@/domain/work/state';
 import type { Queryable } from '@/services/storage/database';
 import type { Readable } from '@/services/store';
+
+export const PENDING = { syncState: 'pending', rejectReason: null, dismissed: false } as const;
 
 export type QueuePatch<Payload> = Partial<Queued<Payload>> & { id: string };
 
 export interface Queue<Payload> {
   items: Readable<readonly Queued<Payload>[]>;
   pending(): Queued<Payload>[];
-  /** Each of these three is atomic. */
+  find(id: string): Queued<Payload> | undefined;
+  /** Each of these four is atomic. */
   add(items: Pick<Queued<Payload>, 'id' | 'payload'>[]): Promise<void>;
   /** A patch for an item that has gone does nothing. */
   update(patches: QueuePatch<Payload>[]): Promise<void>;
+  /** Marks those of these items that were rejected, and adds `note` to their payloads. */
+  dismiss(ids: ItemIds, note?: Partial<Payload>): Promise<void>;
   remove(which: (item: Queued<Payload>) => boolean): Promise<void>;
 }
 
@@ -52,25 +58,33 @@ export async function openQueue<Payload>(
     items.setState(next, true);
   }
 
+  const update: Queue<Payload>['update'] = (patches) =>
+    turn.runExclusive(() => {
+      const patchOf = byId(patches);
+      const next = items
+        .getState()
+        .map((item) => (patchOf.has(item.id) ? { ...item, ...patchOf.get(item.id) } : item));
+      const changed = next.filter(({ id }) => patchOf.has(id));
+      return commit(UPDATE, changed, next);
+    });
+
   return {
     items,
     pending: () => items.getState().filter(({ syncState }) => syncState === 'pending'),
+    find: (id) => items.getState().find((item) => item.id === id),
     add: (fresh) =>
       turn.runExclusive(() => {
-        const added = fresh.map(({ id, payload }): Queued<Payload> => {
-          return { id, payload, syncState: 'pending', rejectReason: null, dismissed: false };
-        });
+        const added = fresh.map(({ id, payload }) => ({ id, payload, ...PENDING }));
         return commit(INSERT, added, [...items.getState(), ...added]);
       }),
-    update: (patches) =>
-      turn.runExclusive(() => {
-        const patchOf = new Map(patches.map((patch) => [patch.id, patch]));
-        const next = items
+    update,
+    dismiss: (ids, note) =>
+      update(
+        items
           .getState()
-          .map((item) => (patchOf.has(item.id) ? { ...item, ...patchOf.get(item.id) } : item));
-        const changed = next.filter(({ id }) => patchOf.has(id));
-        return commit(UPDATE, changed, next);
-      }),
+          .filter(({ id, syncState }) => ids.has(id) && syncState === 'rejected')
+          .map(({ id, payload }) => ({ id, dismissed: true, payload: { ...payload, ...note } })),
+      ),
     remove: (which) =>
       turn.runExclusive(() => {
         const gone = new Set(items.getState().flatMap((item) => (which(item) ? item.id : [])));

@@ -4,6 +4,8 @@ import { refusal, type Refusal } from '@/domain/errors';
 import { isSameTarget, refuseIfFull, type PhotoTarget } from '@/domain/photos/target';
 import { canRemove, countHeld, type PhotoView } from '@/domain/photos/view';
 import type { DriverCore } from '@/services/driverCore';
+import { PENDING } from '@/services/outbox/queue';
+import { notSaved } from '@/services/storage/faults';
 import type { Readable } from '@/services/store';
 import type { WorkService } from '@/services/work/workService';
 import { fileName, type Album } from './album';
@@ -30,8 +32,6 @@ interface ActionParts {
   all: Readable<readonly PhotoView[]>;
 }
 
-const PENDING = { syncState: 'pending', rejectReason: null, dismissed: false } as const;
-
 export function createActions(
   { clock, device }: DriverCore,
   { work, album, issues, all }: ActionParts,
@@ -39,7 +39,7 @@ export function createActions(
   // A limit is checked and used up in one turn, or two quick taps could both pass.
   const turn = new Mutex();
   const inTurn = <Result>(action: () => Promise<Result>): Promise<Result | Refusal> =>
-    turn.runExclusive(action).catch(() => refusal('not_saved'));
+    turn.runExclusive(action).catch(notSaved);
   /** A capture that was moved but got no row. Its old URI is dead, and the driver may try again. */
   let moved: { uri: string; id: string } | null = null;
 

@@ -4,7 +4,7 @@
  */
 import { Mutex } from 'async-mutex';
 import type { PhotoTarget } from '@/domain/photos/target';
-import type { Queued } from '@/domain/unsynced';
+import type { ItemIds, Queued } from '@/domain/unsynced';
 import type { PhotoFolder } from '@/services/device/photos';
 import type { DriverCore } from '@/services/driverCore';
 import { openQueue, type Queue } from '@/services/outbox/queue';
@@ -30,10 +30,10 @@ export type PhotoChange = Partial<Omit<PhotoItem, 'id' | 'payload'>> & {
 
 export interface Album extends Pick<Queue<PhotoEntry>, 'items' | 'pending' | 'add'> {
   folder: PhotoFolder;
-  find(id: string): PhotoItem | undefined;
   /** Does nothing to a photo that was removed, so that a late ack cannot undo the removal. */
   change(id: string, change: PhotoChange): Promise<void>;
   reject(id: string, reason: string): Promise<void>;
+  dismiss(ids: ItemIds): Promise<void>;
   forget(which: (item: PhotoItem) => boolean): Promise<void>;
 }
 
@@ -56,10 +56,9 @@ function filesNeededBy({ id, payload, syncState }: PhotoItem): string[] {
   return syncState === 'synced' ? [thumbnail] : [thumbnail, fileName(id, 'upload')];
 }
 
-export async function openAlbum({ database, device, driverId }: DriverCore): Promise<Album> {
+export async function openAlbum({ clock, database, device, driverId }: DriverCore): Promise<Album> {
   const folder = await device.photos.openFolder(driverId);
   const queue = await openQueue<PhotoEntry>(database, driverId, 'photos');
-  const find: Album['find'] = (id) => queue.items.getState().find((item) => item.id === id);
   const turn = new Mutex();
 
   // One that cannot be deleted now goes at the next launch.
@@ -70,23 +69,25 @@ export async function openAlbum({ database, device, driverId }: DriverCore): Pro
 
   const change: Album['change'] = (id, { payload, ...status }) =>
     turn.runExclusive(async () => {
-      const item = find(id);
+      const item = queue.find(id);
       if (item && !item.payload.removed) {
         await queue.update([{ id, ...status, payload: { ...item.payload, ...payload } }]);
       }
       await freeSpare(filesOf(id));
     });
 
-  await freeSpare(await folder.list());
+  // A folder that can't be read must not keep the driver from scanning.
+  await freeSpare(await folder.list().catch(() => []));
 
   return {
     folder,
     items: queue.items,
     pending: queue.pending,
     add: queue.add,
-    find,
     change,
     reject: (id, rejectReason) => change(id, { syncState: 'rejected', rejectReason }),
+    dismiss: (ids) =>
+      turn.runExclusive(() => queue.dismiss(ids, { settledAt: clock.now().toISOString() })),
     forget: (which) =>
       turn.runExclusive(async () => {
         const gone = queue.items.getState().filter(which);

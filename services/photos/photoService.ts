@@ -1,13 +1,13 @@
 /** The photo lane. Compression and sending each have a loop, so a stalled upload holds up neither. */
 import { Mutex } from 'async-mutex';
 import dayjs from 'dayjs';
-import { createStore } from 'zustand/vanilla';
 import type { Refusal } from '@/domain/errors';
 import type { PhotoView } from '@/domain/photos/view';
+import { unsyncedAmong, type ItemIds } from '@/domain/unsynced';
 import type { DriverCore } from '@/services/driverCore';
 import type { Lane } from '@/services/outbox/lanes';
 import { createRetryLoop } from '@/services/outbox/retryLoop';
-import type { Readable } from '@/services/store';
+import { derive, type Readable } from '@/services/store';
 import type { WorkService } from '@/services/work/workService';
 import { createActions, type PhotoActions } from './actions';
 import { createActivity } from './activity';
@@ -25,8 +25,8 @@ export interface PhotoService extends Lane, PhotoActions {
   all: Readable<readonly PhotoView[]>;
   /** Has a waiting or rejected photo tried again now, without waiting for the result. */
   retry(id: string): Promise<Refusal | null>;
-  /** Drops a message's photo from this phone once its message is done with it. The server is not told. */
-  release(id: string): Promise<void>;
+  /** After `stop`: drops the photos of discarded messages, uploaded or not. The server is not told. */
+  release(ids: ItemIds): Promise<void>;
   /** The URI of a local copy of any photo that the server lets this driver see. */
   download(id: string): Promise<string>;
 }
@@ -36,8 +36,8 @@ export async function openPhotos(core: DriverCore, work: WorkService): Promise<P
   const album = await openAlbum(core);
   const issues = createIssueWatch(work);
   const activity = createActivity();
-  const all = createStore<readonly PhotoView[]>(() => viewPhotos(album, issues, activity));
-  const unsynced = createStore(() => listUnsynced(album));
+  const all = derive([album.items, activity], () => viewPhotos(album, issues, activity));
+  const unsynced = derive([album.items], () => listUnsynced(album));
   const actions = createActions(core, { work, album, issues, all });
   const compressNext = createCompressor(device.photos, album, activity);
   const sender = createSender(core, album, issues, activity);
@@ -61,12 +61,8 @@ export async function openPhotos(core: DriverCore, work: WorkService): Promise<P
   const preparing = createRetryLoop(() => fileWork.runExclusive(prepareNext));
   const sending = createRetryLoop(sender.sendNext);
   const nudge = (): void => void Promise.all([preparing.nudge(), sending.nudge()]);
-  const publish = (): void => all.setState(viewPhotos(album, issues, activity), true);
 
-  activity.subscribe(publish);
   album.items.subscribe((items) => {
-    publish();
-    unsynced.setState(listUnsynced(album), true);
     for (const { id, payload } of items) if (payload.removed) sender.abort(id);
     nudge();
   });
@@ -86,10 +82,7 @@ export async function openPhotos(core: DriverCore, work: WorkService): Promise<P
     all,
     unsynced,
     download: createDownloads(api, album.folder),
-    async release(id) {
-      await album.forget((item) => item.id === id);
-      sender.abort(id);
-    },
+    release: (ids) => album.forget(({ id }) => ids.has(id)),
     async retry(id) {
       const refused = await actions.requeue(id);
       if (!refused) void retryNow();
@@ -98,13 +91,7 @@ export async function openPhotos(core: DriverCore, work: WorkService): Promise<P
     async retryNow() {
       await Promise.allSettled([retryNow(), album.forget(isSpent)]);
     },
-    async dismiss(id) {
-      if (album.find(id)?.syncState !== 'rejected') return;
-      await album.change(id, {
-        dismissed: true,
-        payload: { settledAt: clock.now().toISOString() },
-      });
-    },
+    dismiss: album.dismiss,
     async stop() {
       stopWatchingWork();
       preparing.stop();
@@ -113,6 +100,6 @@ export async function openPhotos(core: DriverCore, work: WorkService): Promise<P
       // Or it could write files after `discard`, or under the next sign-in.
       await fileWork.waitForUnlock();
     },
-    discard: () => album.forget(({ syncState }) => syncState !== 'synced'),
+    discard: (ids) => album.forget(unsyncedAmong(ids)),
   };
 }

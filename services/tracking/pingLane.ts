@@ -13,6 +13,9 @@ import type { WorkService } from '@/services/work/workService';
 // A quarter of a full queue, so that a link that keeps dropping still makes headway.
 const PINGS_PER_REQUEST = 500;
 const HELD_UP_MS = 120_000;
+// The ids of the two lines that stand for all of the pings.
+const WAITING = 'waiting-pings';
+const REJECTED = 'rejected-pings';
 
 export interface PingLane extends Lane {
   /** Saves it, in place of the oldest if the queue is full. `retryNow` sends it. */
@@ -39,8 +42,8 @@ export async function openPingLane(
     const isHeldUp = ({ at }: UnsyncedItem): boolean =>
       failing && clock.now().getTime() - Date.parse(at) >= HELD_UP_MS;
     return [
-      ...summarise('waiting-pings', queue.pending()).filter(isHeldUp),
-      ...summarise('rejected-pings', queue.items.getState().filter(isRejected)),
+      ...summarise(WAITING, queue.pending()).filter(isHeldUp),
+      ...summarise(REJECTED, queue.items.getState().filter(isRejected)),
     ];
   }
 
@@ -88,9 +91,9 @@ export async function openPingLane(
       await queue.add([{ id: device.newId(), payload }]);
     },
     retryNow: uploads.retryNow,
-    dismiss: () => queue.remove(isRejected),
+    dismiss: (ids) => queue.remove((item) => isRejected(item) && ids.has(REJECTED)),
     stop: async () => uploads.stop(),
-    discard: () => queue.remove(() => true),
+    discard: (ids) => queue.remove((item) => ids.has(isRejected(item) ? REJECTED : WAITING)),
   };
 }
 

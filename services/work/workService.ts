@@ -1,12 +1,14 @@
-import { createStore } from 'zustand/vanilla';
-import { refusal, type Refusal } from '@/domain/errors';
+import type { Refusal } from '@/domain/errors';
+import { unsyncedAmong } from '@/domain/unsynced';
 import type { WorkDraft } from '@/domain/work/records';
+import { plausibleNow } from '@/domain/work/today';
 import type { SyncStatus } from '@/domain/work/view';
-import { explain } from '@/services/api/errors';
+import { createDownloadLoop } from '@/services/api/downloadLoop';
 import type { DriverCore } from '@/services/driverCore';
 import type { Lane } from '@/services/outbox/lanes';
 import { createRetryLoop } from '@/services/outbox/retryLoop';
-import type { Readable } from '@/services/store';
+import { notSaved } from '@/services/storage/faults';
+import { derive, type Readable } from '@/services/store';
 import { downloadSnapshot } from './download';
 import { openLedger, type Ledger } from './ledger';
 import { uploadNext } from './upload';
@@ -30,20 +32,7 @@ export async function openWork(core: DriverCore): Promise<WorkService> {
   const ledger = await openLedger(core);
   const { view, queue } = ledger;
 
-  const unsynced = createStore(() => view.getState().unsynced);
-  view.subscribe((latest) => unsynced.setState(latest.unsynced, true));
-
-  const downloadError = createStore<string | null>(() => null);
-  const downloads = createRetryLoop(async () => {
-    try {
-      const again = await downloadSnapshot(core, ledger);
-      downloadError.setState(null);
-      return again;
-    } catch (error) {
-      downloadError.setState(explain(error));
-      throw error;
-    }
-  });
+  const downloads = createDownloadLoop(() => downloadSnapshot(core, ledger));
   const uploads = createRetryLoop(async () => {
     const outcomes = await uploadNext(api, queue);
     // A rejection means that the server knows something that this phone doesn't.
@@ -56,30 +45,31 @@ export async function openWork(core: DriverCore): Promise<WorkService> {
 
   return {
     view,
-    unsynced,
-    downloadError,
+    unsynced: derive([view], () => view.getState().unsynced),
+    downloadError: downloads.error,
     kegsResembling: ledger.kegsResembling,
     refresh: downloads.retryNow,
-    queuedStatus: (recordId) => queue.items.getState().find(({ id }) => id === recordId) ?? null,
+    queuedStatus: (recordId) => queue.find(recordId) ?? null,
     async submit(...drafts) {
-      const at = clock.now().toISOString();
+      const at = plausibleNow(view.getState(), clock.now()).toISOString();
       const stamped = drafts.map((draft) => ({ ...draft, id: draft.id ?? device.newId(), at }));
-      const refused = await ledger.record(stamped).catch(() => refusal('not_saved'));
+      const refused = await ledger.record(stamped).catch(notSaved);
       if (!refused) void uploads.nudge();
       return refused;
     },
     async retryNow() {
-      await Promise.all([uploads.retryNow(), downloads.retryNow()]);
+      // In a pocket, Android may launch the app afresh for every position that it reports.
+      await Promise.all([
+        uploads.retryNow(),
+        device.activity.isInForeground() && downloads.retryNow(),
+      ]);
     },
-    async dismiss(id) {
-      const item = queue.items.getState().find((queued) => queued.id === id);
-      if (item?.syncState === 'rejected') await queue.update([{ id, dismissed: true }]);
-    },
+    dismiss: queue.dismiss,
     async stop() {
       clearInterval(poll);
       uploads.stop();
       downloads.stop();
     },
-    discard: () => queue.remove(({ syncState }) => syncState !== 'synced'),
+    discard: (ids) => queue.remove(unsyncedAmong(ids)),
   };
 }

@@ -69,9 +69,27 @@ test('a locked keychain signs nobody out', async () => {
   await phone.relaunch();
   phone.setSignal(true);
   await phone.driver.work.retryNow();
+  expect(phone.driver.work.downloadError.getState()).not.toContain('space');
   phone.keychainLocked = false;
   phone.bringToForeground();
   await expect.poll(eventsOnServer).toHaveLength(1);
+});
+
+test('a keychain that takes no writes does not stop work going up', async () => {
+  const { phone, eventsOnServer } = await withOneScanWaiting();
+  await expireAccessTokens();
+  phone.keychainLocked = true;
+  phone.setSignal(true);
+  await phone.driver.outbox.retryNow();
+  expect(await eventsOnServer()).toHaveLength(1);
+
+  // The refresh token that it does hold must outlast any number of renewals.
+  await expireAccessTokens();
+  await phone.driver.outbox.retryNow();
+  phone.keychainLocked = false;
+  await phone.relaunch();
+  await phone.driver.work.refresh();
+  expect(phone.driver.work.downloadError.getState()).toBeNull();
 });
 
 test('an expired sign-in keeps the queue for the next', async () => {
@@ -108,15 +126,15 @@ test('a second driver on the same phone neither sees nor sends the first one’s
   expect(phone.unsynced).toEqual([]);
   expect(phone.link.requests.filter(({ body }) => body.includes(waiting.id))).toEqual([]);
 
-  await phone.app.account.signOut({ discardUnsynced: true });
+  await phone.app.account.signOut(phone.unsynced);
   await phone.signIn(driver);
   await expect.poll(eventsOnServer).toMatchObject([{ id: waiting.id, driver_id: driver.id }]);
 });
 
 test('sign-out waits for unsynced work, unless the driver discards it', async () => {
   const { phone, driver, eventsOnServer } = await withOneScanWaiting();
-  expect(await phone.app.account.signOut({ discardUnsynced: false })).toBe(false);
-  expect(await phone.app.account.signOut({ discardUnsynced: true })).toBe(true);
+  expect(await phone.app.account.signOut()).toBe(false);
+  expect(await phone.app.account.signOut(phone.unsynced)).toBe(true);
   expect(phone.keychain.size).toBe(0);
 
   phone.setSignal(true);

@@ -65,7 +65,7 @@ test('a refused message shows why, and holds up no other', async () => {
   await expect.poll(() => phone.unsynced).toMatchObject([{ rejectReason: reason }]);
   expect(rowsIn(withVenue)).toMatchObject([{ state: 'failed', failReason: reason }]);
   expect(await savedBodies(pool, withDairy)).toEqual(['Nobody there']);
-  await phone.driver.outbox.dismiss(phone.unsynced[0]);
+  await phone.driver.outbox.dismiss(phone.unsynced);
   expect(phone.unsynced).toEqual([]);
 });
 
@@ -153,8 +153,8 @@ test('the next driver on the phone neither sees nor sends the last one’s messa
   phone.setSignal(false);
   await chat().send(withDairy, 'Discard me');
   chat().setDraft(withDairy, 'Private');
-  expect(await phone.app.account.signOut({ discardUnsynced: false })).toBe(false);
-  await phone.app.account.signOut({ discardUnsynced: true });
+  expect(await phone.app.account.signOut()).toBe(false);
+  await phone.app.account.signOut(phone.unsynced);
   phone.setSignal(true);
 
   await phone.signIn((await createMorning(pool, { dairy })).driver);
@@ -166,7 +166,7 @@ test('the next driver on the phone neither sees nor sends the last one’s messa
       .map(({ id }) => id),
   ).not.toContain(withDairy);
 
-  await phone.app.account.signOut({ discardUnsynced: false });
+  await phone.app.account.signOut();
   await phone.signIn(driver);
   await chat().retryNow();
   expect(await savedBodies(pool, withDairy)).toEqual([]);

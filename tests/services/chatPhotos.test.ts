@@ -84,7 +84,7 @@ test('a photo message that is discarded at sign-out stays unsent, though its pho
   sockets[0].send = () => {};
   await photoFor(phone, withDairy);
   await expect.poll(() => photosOn(phone)).toMatchObject([{ state: 'uploaded' }]);
-  await phone.app.account.signOut({ discardUnsynced: true });
+  await phone.app.account.signOut(phone.unsynced);
   expect(await filesOn(phone)).toEqual([]);
 
   await phone.signIn(driver);

@@ -14,11 +14,13 @@ test('a 25-stop run made offline, across a restart and lost acks, lands exactly 
   await act(phone, { action: 'start', runId: run.id });
   for (const stop of stops.slice(0, 12)) await workStop(phone, stop);
   await phone.relaunch();
-  expect(phone.view.activeRun.nextStop.position).toBe(13);
+  expect(phone.view.activeRun.openStops[0].position).toBe(13);
   for (const stop of stops.slice(12)) await workStop(phone, stop);
   await act(phone, { action: 'finish', runId: run.id });
   expect(phone.view.unsynced).toHaveLength(25 * 9 + 2);
   const scanned = phone.view.runs.get(run.id).stops.flatMap(({ scans }) => scans);
+  // Or the launch's attempt, with half of the records, could still be on its way.
+  await phone.driver.work.retryNow();
 
   const bodies = new Set();
   phone.link.faultFor = (request) => {
@@ -151,4 +153,24 @@ test('a phone whose clock is days out asks for the right day and stamps the righ
   await phone.relaunch();
   await act(phone, { action: 'start', runId: run.id });
   expect(phone.view.activeRun.startedAt > before).toBe(true);
+});
+
+test('any number of rejections are dismissed in one change', async () => {
+  const { phone, dairy, run } = await signedIn();
+  const kegs = await createKegs(pool, dairy, 40, { state: 'at_dairy' });
+  await phone.driver.work.refresh();
+  phone.setSignal(false);
+  for (const keg of kegs) await scan(phone, 'load', keg, run);
+  await pool.query("UPDATE kegs SET state = 'retired' WHERE id = ANY ($1)", [
+    kegs.map(({ id }) => id),
+  ]);
+  phone.setSignal(true);
+  await phone.driver.work.retryNow();
+  await phone.driver.work.refresh();
+  expect(phone.unsynced).toHaveLength(40);
+
+  const lengths = [];
+  phone.driver.work.view.subscribe(({ unsynced }) => lengths.push(unsynced.length));
+  await phone.driver.outbox.dismiss(phone.unsynced);
+  expect(lengths).toEqual([0]);
 });

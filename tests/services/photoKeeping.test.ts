@@ -73,7 +73,7 @@ test('another driver on the phone neither sees, sends nor sweeps a waiting photo
   await phone.driver.photos.retryNow();
   expect(states()).toEqual([]);
   expect(phone.link.requests.filter(carriesPhoto)).toEqual([]);
-  await phone.app.account.signOut({ discardUnsynced: true });
+  await phone.app.account.signOut(phone.unsynced);
 
   await phone.signIn(driver);
   await expect.poll(states).toEqual(['uploaded']);
@@ -85,8 +85,8 @@ test('signing out waits for a photo, and discarding deletes its files', async ()
   phone.setSignal(false);
   await take();
   await take();
-  expect(await phone.app.account.signOut({ discardUnsynced: false })).toBe(false);
-  await phone.app.account.signOut({ discardUnsynced: true });
+  expect(await phone.app.account.signOut()).toBe(false);
+  await phone.app.account.signOut(phone.unsynced);
   expect(await copies()).toEqual([]);
   phone.setSignal(true);
   await phone.signIn(driver);
@@ -98,7 +98,7 @@ test('an uploaded photo leaves with its run, a dismissed one a week later, a wai
   const uploaded = await take();
   const dismissed = await take(pickupAt({ id: randomUUID() }));
   await expect.poll(states).toEqual(['uploaded', 'rejected']);
-  await phone.driver.photos.dismiss(dismissed);
+  await phone.driver.outbox.dismiss(phone.unsynced);
   phone.link.faultFor = ({ path }) => (path.startsWith('/photo') ? 'lose-request' : 'none');
   const waiting = await take();
   const keptAfter = async (days: number) => {

@@ -62,7 +62,7 @@ test('a ping that the server refuses holds up no other, and is shown until dismi
   expect(phone.unsynced).toMatchObject([
     { title: '1 van position', rejectReason: expect.any(String) },
   ]);
-  await phone.driver.outbox.dismiss(phone.unsynced[0]);
+  await phone.driver.outbox.dismiss(phone.unsynced);
   expect([phone.unsynced, await queued()]).toEqual([[], 0]);
 });
 
@@ -77,7 +77,7 @@ test('pings that go straight up never show as unsynced', async () => {
 
 test('a short gap in signal does not block sign-out, and its pings wait for their driver', async () => {
   const { phone, driver, stored } = await drivenOffline(3);
-  expect(await phone.app.account.signOut({ discardUnsynced: false })).toBe(true);
+  expect(await phone.app.account.signOut()).toBe(true);
   phone.setSignal(true);
   await phone.signIn(driver);
   await expect.poll(stored).toHaveLength(3);
@@ -98,7 +98,7 @@ test('held-up pings block sign-out until the driver agrees to lose them', async 
   const { phone, moveTo, queued } = await drivenOffline(2);
   phone.clockSkewMs += 120_000;
   await moveTo(place(2));
-  expect(await phone.app.account.signOut({ discardUnsynced: false })).toBe(false);
-  expect(await phone.app.account.signOut({ discardUnsynced: true })).toBe(true);
+  expect(await phone.app.account.signOut()).toBe(false);
+  expect(await phone.app.account.signOut(phone.unsynced)).toBe(true);
   expect(await queued()).toBe(0);
 });

@@ -108,13 +108,13 @@ describe('tracking stops', () => {
   test('on sign-out', async () => {
     const { phone, location } = await trackedPhone(server);
     expect(location.updating).toBe(true);
-    await phone.app.account.signOut({ discardUnsynced: false });
+    await phone.app.account.signOut();
     expect(location.updating).toBe(false);
   });
 
   test('at a launch that finds updates running and nobody signed in', async () => {
     const { phone, location, moveTo, stored } = await trackedPhone(server);
-    await phone.app.account.signOut({ discardUnsynced: false });
+    await phone.app.account.signOut();
     await phone.kill();
     location.outliveApp();
     await Promise.all([moveTo(DEPOT), phone.launch()]);
