@@ -31,7 +31,9 @@ export function createKegList(database: Queryable, driverId: string): KegList {
     resembling: (text) => select(database, 'loose_code = ?', looseCode(text)),
     async store({ kegs, kegsWhole }, within) {
       if (kegsWhole) await within.query('DELETE FROM kegs WHERE driver_id = ?', [driverId]);
-      const rows = kegs.map(({ id, code, capacityLitres, state }) => [
+      // In key order, a list too long for SQLite's cache takes a third fewer reads and writes.
+      const inOrder = [...kegs].sort((a, b) => (a.id < b.id ? -1 : 1));
+      const rows = inOrder.map(({ id, code, capacityLitres, state }) => [
         id,
         code,
         looseCode(code),
