@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import logins from '@/dev/logins.json';
 
+const API_URL = 'https://api.kegaroo.example';
 const PLATFORMS = ['ios', 'android'];
 const ADAPTERS = ['secrets', 'database', 'photoDevice', 'locationDevice'];
 const NOT_SHIPPED = /^\/(dev|tests|bench|server)\/|\/node_modules\/(kegaroo-|react-native-web\/)/;
@@ -17,7 +18,7 @@ try {
     stdio: ['ignore', 'ignore', 'inherit'],
     env: {
       ...process.env,
-      API_URL: 'https://api.kegaroo.example',
+      EXPO_PUBLIC_API_URL: API_URL,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
     },
@@ -29,6 +30,7 @@ try {
     const bundle = readFileSync(join(folder, bundleName));
     const { sources } = JSON.parse(readFileSync(join(folder, `${bundleName}.map`), 'utf8'));
 
+    assert(bundle.includes(API_URL), 'The server’s address is missing');
     for (const adapter of ADAPTERS) {
       assert(sources.includes(`/services/device/expo/${adapter}.ts`), `${adapter} is missing`);
     }
