@@ -18,6 +18,10 @@ async function nothingLostOrDoubled({ database: { rows }, settings }, { driver, 
   const distinct = (records, field) => [...new Set(records.map((record) => record[field]))].sort();
 
   const events = await mine('* FROM keg_events WHERE driver_id = $1 ORDER BY applied_order');
+  // A scan that the driver took back and the server never took leaves nothing to show.
+  for (const { id, eventId } of kept('undo')) {
+    if (!events.some((event) => event.id === eventId)) rejected.add(id).add(eventId);
+  }
   assert.deepEqual(
     events.map(({ id, kind, keg_id, stop_id }) => [id, kind, keg_id, stop_id]),
     kept('keg_event').map(({ id, kind, kegId, stopId }) => [id, kind, kegId, stopId]),

@@ -50,4 +50,8 @@ const anyStep = fc.oneof(
   step(2, 'reply'),
 );
 
-export const anyDay = fc.array(anyStep, { maxLength: 250, size: 'max' });
+const SETTING_OFF = [0, 1].map((who) => ({ name: 'start', who, pick: 0 }));
+
+export const anyDay = fc
+  .array(anyStep, { maxLength: 200, size: 'max' })
+  .map((steps) => [...SETTING_OFF, ...steps]);

@@ -28,7 +28,7 @@ export async function createWorld(server) {
     const driver = await createDriver(pool, dairy);
     const stops = route.map((index) => ({ venue: venues[index], plannedDeliver: 1 }));
     const runs = [
-      await createRun(pool, driver, stops, { name: `Early ${route}`, status: 'active' }),
+      await createRun(pool, driver, stops, { name: `Early ${route}` }),
       await createRun(pool, driver, stops.slice(1), { name: `Late ${route}` }),
     ];
     const phone = await createPhone(server.url);
