@@ -12,6 +12,8 @@ export function launch(device: Device): Launch {
     (services) => state.setState(services, true),
     (error: unknown) => {
       console.warn('Kegaroo could not open its storage.', error);
+      // Or each background fix would wait for ever, and keep the phone awake.
+      device.location.deliverTo(null);
       state.setState('failed', true);
     },
   );

@@ -1,5 +1,5 @@
 import { CameraView, type BarcodeSettings } from 'expo-camera';
-import type { ReactElement } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
@@ -12,16 +12,25 @@ interface LabelCameraProps {
 }
 
 export function LabelCamera({ torch, onRead, onFail }: LabelCameraProps): ReactElement {
+  const [ready, setReady] = useState(false);
+  // A browser keeps the first handler, and a phone rebuilds its camera when one comes or goes.
+  const reader = useRef(onRead);
+  useLayoutEffect(() => {
+    reader.current = onRead;
+  });
+
   return (
     // It overhangs the top, which puts the picture's centre in the frame above the result strip.
     <View aria-hidden className="absolute inset-x-0 -top-16 bottom-0">
       <CameraView
         style={StyleSheet.absoluteFill}
         facing="back"
-        enableTorch={torch}
+        // An iPhone’s torch stays dark if it is switched on before the camera runs.
+        enableTorch={torch && ready}
         barcodeScannerSettings={QR_ONLY}
         // Android's `data` is tidied for display.
-        onBarcodeScanned={onRead && (({ raw, data }) => onRead(raw ?? data))}
+        onBarcodeScanned={({ raw, data }) => reader.current?.(raw ?? data)}
+        onCameraReady={() => setReady(true)}
         onMountError={onFail}
       />
     </View>
