@@ -71,6 +71,7 @@ export function createActions(
           place:
             target.kind === 'chat' ? 'Messages' : (stopOf(target)?.venue.name ?? 'An earlier run'),
           sha256: null,
+          compressedAt: null,
           removed: false,
           storagePath: null,
           settledAt: null,

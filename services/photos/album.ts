@@ -8,6 +8,7 @@ import type { ItemIds, Queued } from '@/domain/unsynced';
 import type { PhotoFolder } from '@/services/device/photos';
 import type { DriverCore } from '@/services/driverCore';
 import { openQueue, type Queue } from '@/services/outbox/queue';
+import { FILE_DAMAGED, FILE_MISSING } from './faults';
 
 export interface PhotoEntry {
   target: PhotoTarget;
@@ -16,6 +17,8 @@ export interface PhotoEntry {
   place: string;
   /** Of the compressed file. Null until that is made. */
   sha256: string | null;
+  /** Set while the original is kept as well, in case a power cut spoils the compressed file. */
+  compressedAt: string | null;
   /** The row now stands for the photo's removal, which the server has yet to hear of. */
   removed: boolean;
   storagePath: string | null;
@@ -33,6 +36,11 @@ export interface Album extends Pick<Queue<PhotoEntry>, 'items' | 'pending' | 'ad
   /** Does nothing to a photo that was removed, so that a late ack cannot undo the removal. */
   change(id: string, change: PhotoChange): Promise<void>;
   reject(id: string, reason: string): Promise<void>;
+  /**
+   * Whether the compressed file is as it was made. If not, the photo goes back to be compressed or,
+   * with no original left, is rejected.
+   */
+  verify(id: string, sha256: string): Promise<boolean>;
   dismiss(ids: ItemIds): Promise<void>;
   forget(which: (item: PhotoItem) => boolean): Promise<void>;
 }
@@ -50,10 +58,10 @@ function filesOf(id: string): string[] {
 
 function filesNeededBy({ id, payload, syncState }: PhotoItem): string[] {
   if (payload.removed) return [];
-  // The other two may be half made.
-  if (!payload.sha256) return filesOf(id);
   const thumbnail = fileName(id, 'thumbnail');
-  return syncState === 'synced' ? [thumbnail] : [thumbnail, fileName(id, 'upload')];
+  if (syncState === 'synced') return [thumbnail];
+  const needsOriginal = !payload.sha256 || payload.compressedAt;
+  return needsOriginal ? filesOf(id) : [thumbnail, fileName(id, 'upload')];
 }
 
 export async function openAlbum({ clock, database, device, driverId }: DriverCore): Promise<Album> {
@@ -67,14 +75,16 @@ export async function openAlbum({ clock, database, device, driverId }: DriverCor
     await Promise.allSettled(names.filter((name) => !needed.has(name)).map(folder.remove));
   }
 
-  const change: Album['change'] = (id, { payload, ...status }) =>
+  const revise = (id: string, changeFor: (item: PhotoItem) => PhotoChange): Promise<void> =>
     turn.runExclusive(async () => {
       const item = queue.find(id);
       if (item && !item.payload.removed) {
+        const { payload, ...status } = changeFor(item);
         await queue.update([{ id, ...status, payload: { ...item.payload, ...payload } }]);
       }
       await freeSpare(filesOf(id));
     });
+  const change: Album['change'] = (id, changes) => revise(id, () => changes);
 
   // A folder that can't be read must not keep the driver from scanning.
   await freeSpare(await folder.list().catch(() => []));
@@ -86,6 +96,19 @@ export async function openAlbum({ clock, database, device, driverId }: DriverCor
     add: queue.add,
     change,
     reject: (id, rejectReason) => change(id, { syncState: 'rejected', rejectReason }),
+    async verify(id, sha256) {
+      const name = fileName(id, 'upload');
+      if ((await folder.sha256(name).catch(() => null)) === sha256) return true;
+      const rejectReason = (await folder.has(name)) ? FILE_DAMAGED : FILE_MISSING;
+      await revise(id, ({ syncState, payload }) => {
+        // It may have been acked, or sent back already, while the file was being read.
+        if (syncState === 'synced' || payload.sha256 !== sha256) return {};
+        return payload.compressedAt
+          ? { payload: { sha256: null, compressedAt: null } }
+          : { syncState: 'rejected', rejectReason };
+      });
+      return false;
+    },
     dismiss: (ids) =>
       turn.runExclusive(() => queue.dismiss(ids, { settledAt: clock.now().toISOString() })),
     forget: (which) =>

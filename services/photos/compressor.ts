@@ -1,15 +1,17 @@
 import { THUMBNAIL_RENDITION, UPLOAD_RENDITION } from '@/domain/photos/sizes';
-import type { PhotoDevice } from '@/services/device/photos';
+import type { DriverCore } from '@/services/driverCore';
 import type { Activity } from './activity';
 import { fileName, type Album } from './album';
 import { FILE_DAMAGED, FILE_MISSING, isPhoneFull, PHONE_FULL } from './faults';
 
 // A want of memory passes and a damaged file does not, but the two fail alike.
 const TRIES_MAX = 3;
+// Expo cannot flush a file, and a phone does so by itself in about 30 s.
+const FLUSHED_WITHIN_MS = 120_000;
 
-/** Gives a step for a retry loop, which compresses the oldest original. */
+/** Gives a step for a retry loop, which frees spare originals and compresses the oldest new one. */
 export function createCompressor(
-  device: PhotoDevice,
+  { clock, device: { photos: device } }: DriverCore,
   album: Album,
   activity: Activity,
 ): () => Promise<boolean> {
@@ -35,12 +37,24 @@ export function createCompressor(
     return failed.times < TRIES_MAX ? null : FILE_DAMAGED;
   }
 
+  async function freeOriginals(): Promise<void> {
+    for (const { id, syncState, payload } of album.items.getState()) {
+      const { sha256, compressedAt, removed } = payload;
+      if (!sha256 || !compressedAt || removed || syncState === 'synced') continue;
+      const age = Math.abs(clock.now().getTime() - Date.parse(compressedAt));
+      if (age >= FLUSHED_WITHIN_MS && (await album.verify(id, sha256))) {
+        await album.change(id, { payload: { compressedAt: null } });
+      }
+    }
+  }
+
   return async () => {
+    await freeOriginals();
     const id = album.pending().find(({ payload }) => !payload.sha256 && !payload.removed)?.id;
     if (!id) return false;
 
     const outcome = await compress(id).then(
-      (sha256) => ({ payload: { sha256 } }),
+      (sha256) => ({ payload: { sha256, compressedAt: clock.now().toISOString() } }),
       async (error: unknown) => {
         const rejectReason = await reasonToGiveUp(id);
         if (!rejectReason) throw error;

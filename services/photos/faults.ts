@@ -10,9 +10,6 @@ export const CAPTURE_FAILED = 'The camera didn’t take that photo. Try again.';
 export const FILE_MISSING = 'This photo’s file is no longer on your phone. Take it again.';
 export const FILE_DAMAGED = refusal('photo_damaged').message;
 
-/** The phone's own copy is of no use, so sending it again cannot help. */
-export class UnusableFileError extends Error {}
-
 export async function isPhoneFull(device: PhotoDevice): Promise<boolean> {
   return (await device.freeBytes()) < FREE_BYTES_MIN;
 }

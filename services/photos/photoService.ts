@@ -32,14 +32,14 @@ export interface PhotoService extends Lane, PhotoActions {
 }
 
 export async function openPhotos(core: DriverCore, work: WorkService): Promise<PhotoService> {
-  const { api, clock, device } = core;
+  const { api, clock } = core;
   const album = await openAlbum(core);
   const issues = createIssueWatch(work);
   const activity = createActivity();
   const all = derive([album.items, activity], () => viewPhotos(album, issues, activity));
   const unsynced = derive([album.items], () => listUnsynced(album));
   const actions = createActions(core, { work, album, issues, all });
-  const compressNext = createCompressor(device.photos, album, activity);
+  const compressNext = createCompressor(core, album, activity);
   const sender = createSender(core, album, issues, activity);
 
   async function prepareNext(): Promise<boolean> {

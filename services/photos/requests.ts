@@ -13,7 +13,10 @@ import {
 import { ackSchema } from '@/domain/work/records';
 import type { DriverApi } from '@/services/api/driverApi';
 import type { ApiRequest } from '@/services/api/transport';
-import { PHOTO_STALL_MS } from './tusTransfer';
+
+// Longer than other requests get: a phone's socket can take in most of a photo at once, and then
+// reports nothing while a slow link drains it.
+export const PHOTO_STALL_MS = 30_000;
 
 export interface Sending {
   photo: PhotoDetails;

@@ -7,7 +7,6 @@ import { ApiError, explain, isRejection, NoAnswerError } from '@/services/api/er
 import type { DriverCore } from '@/services/driverCore';
 import type { Activity } from './activity';
 import { fileName, type Album, type PhotoItem } from './album';
-import { FILE_DAMAGED, FILE_MISSING, UnusableFileError } from './faults';
 import type { IssueWatch } from './issueWatch';
 import { deletePhoto, finishUpload, postPhoto, type Sending } from './requests';
 import { transferRest } from './tusTransfer';
@@ -32,19 +31,17 @@ export function createSender(
   let underWay: { id: string; controller: AbortController } | null = null;
   let furthest = { id: '', received: 0 };
 
-  async function checkedFile({ photo }: Sending): Promise<string> {
-    const name = fileName(photo.id, 'upload');
-    if (!(await folder.has(name))) throw new UnusableFileError(FILE_MISSING);
-    // The server would take this for damage on the way, and ask for it again without end.
-    if ((await folder.sha256(name)) !== photo.sha256) throw new UnusableFileError(FILE_DAMAGED);
-    return name;
+  // The server would take a bad file for damage on the way, and ask for it again without end.
+  async function soundFile({ photo: { id, sha256 } }: Sending): Promise<string | null> {
+    return (await album.verify(id, sha256)) ? fileName(id, 'upload') : null;
   }
 
-  async function sendWhole(sending: Sending): Promise<PhotoAck> {
-    return postPhoto(api, sending, await folder.formPart(await checkedFile(sending)));
+  async function sendWhole(sending: Sending): Promise<PhotoAck | null> {
+    const file = await soundFile(sending);
+    return file ? postPhoto(api, sending, await folder.formPart(file)) : null;
   }
 
-  /** Null if it was cut off on a link that is getting bytes through, which needs no backoff. */
+  /** Null needs no backoff: the file was bad, or the link was cut while getting bytes through. */
   async function sendRest(sending: Sending): Promise<PhotoAck | null> {
     const before = await finishUpload(api, sending);
     if (before.syncState === 'synced') return before;
@@ -52,8 +49,10 @@ export function createSender(
     const advancing = furthest.id !== id || received > furthest.received;
     if (advancing) furthest = { id, received };
 
-    const source = await folder.resumableSource(await checkedFile(sending));
-    const transfer = { ...sending, apiUrl: device.apiUrl, id, source, resume: received > 0 };
+    const file = await soundFile(sending);
+    if (!file) return null;
+    const source = await folder.resumableSource(file);
+    const transfer = { ...sending, apiUrl: device.apiUrl, source, resume: received > 0 };
     try {
       await api.authorised((accessToken) => transferRest({ ...transfer, accessToken }));
     } catch (error) {
@@ -87,9 +86,7 @@ export function createSender(
       await album.change(id, { syncState: 'synced', payload: settled });
     } catch (error) {
       if (controller.signal.aborted) return;
-      if (error instanceof UnusableFileError || isRejection(error)) {
-        return await album.reject(id, error.message);
-      }
+      if (isRejection(error)) return await album.reject(id, error.message);
       if (!(error instanceof ApiError)) resumable = true;
       problem = explain(error);
       throw error;

@@ -1,20 +1,14 @@
 import { Upload, type DetailedError, type HttpResponse } from 'tus-js-client';
 import { RESUMABLE_PATH } from '@/domain/photos/wire';
 import { errorFromAnswer, NoAnswerError } from '@/services/api/errors';
+import { PHOTO_STALL_MS, type Sending } from './requests';
 
-// Longer than other requests get: a phone's socket can take in most of a photo at once, and then
-// reports nothing while a slow link drains it.
-export const PHOTO_STALL_MS = 30_000;
-
-interface Transfer {
+interface Transfer extends Sending {
   apiUrl: string;
   accessToken: string;
-  id: string;
   source: Upload['file'];
   /** Whether the server already holds the start of it. */
   resume: boolean;
-  signal: AbortSignal;
-  onProgress(fraction: number): void;
 }
 
 function errorFrom(response: HttpResponse | null | undefined): Error {
@@ -29,7 +23,7 @@ function errorFrom(response: HttpResponse | null | undefined): Error {
 export function transferRest({
   apiUrl,
   accessToken,
-  id,
+  photo: { id, sha256 },
   source,
   resume,
   signal,
@@ -43,7 +37,7 @@ export function transferRest({
     const upload = new Upload(source, {
       // Given both, tus would start again from nothing after any error, an expired token included.
       ...(resume ? { uploadUrl: `${endpoint}/${id}` } : { endpoint }),
-      metadata: { id },
+      metadata: { id, sha256 },
       headers: { Authorization: `Bearer ${accessToken}` },
       uploadDataDuringCreation: true,
       storeFingerprintForResuming: false,

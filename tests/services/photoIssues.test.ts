@@ -51,7 +51,7 @@ test('it is rejected with its problem, and both are kept', async () => {
       { lane: 'work', rejectReason },
       { lane: 'photos', rejectReason },
     ]);
-  expect(await copies()).toEqual(['thumbnail', 'upload']);
+  expect(await copies()).toEqual(['original', 'thumbnail', 'upload']);
   expect(phone.link.requests.filter(carriesPhoto)).toEqual([]);
 });
 

@@ -80,7 +80,7 @@ test('a launch sweeps stray files, and none that is owed', async () => {
   const owed = await filesOn(phone);
   await writeFile(join(phone.directory, 'documents', driver.id, 'left.original.jpg'), 'x');
   await phone.relaunch();
-  expect(owed).toHaveLength(2);
+  expect(owed).toHaveLength(3);
   expect(await filesOn(phone)).toEqual(owed);
 });
 

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
-import { PHOTO_STALL_MS } from '@/services/photos/tusTransfer';
+import { PHOTO_STALL_MS } from '@/services/photos/requests';
 import { photosOn, pickupAt } from '@/tests/support/photos';
 import { startPhotoScenes } from '@/tests/support/photoScene';
 import { openSlowLink } from '@/tests/support/slowLink';

@@ -26,6 +26,7 @@ export type Fault =
 export interface SeenRequest {
   method: string;
   path: string;
+  headers: IncomingMessage['headers'];
   body: Buffer;
 }
 
@@ -47,7 +48,12 @@ export async function openLink(serverUrl: string) {
 
   async function relay(request: IncomingMessage, response) {
     const body = await buffer(request);
-    const seen = { method: request.method!, path: request.url!.split('?')[0], body };
+    const seen = {
+      method: request.method!,
+      path: request.url!.split('?')[0],
+      headers: request.headers,
+      body,
+    };
     link.requests.push(seen);
     const fault = link.faultFor(seen);
     if (fault === 'stall') return;
