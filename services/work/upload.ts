@@ -23,8 +23,23 @@ export async function uploadNext(api: DriverApi, queue: Queue<WorkEntry>): Promi
 
   const outcomes =
     records.length === 1 ? [await sendOne(api, first)] : await sendMany(api, records);
+  await dropUndoneRejections(queue, outcomes);
   await queue.update(outcomes.flatMap(patchFor));
   return outcomes;
+}
+
+/** A scan that the driver took back and the server then refused has come out as both wanted. */
+function dropUndoneRejections(queue: Queue<WorkEntry>, outcomes: Outcome[]): Promise<void> {
+  const items = queue.items.getState();
+  const rejected = new Set(
+    [...items, ...outcomes].flatMap(({ id, syncState }) => (syncState === 'rejected' ? id : [])),
+  );
+  const moot = new Set(
+    items.flatMap(({ id, payload: { record } }) =>
+      record.action === 'undo' && rejected.has(record.eventId) ? [id, record.eventId] : [],
+    ),
+  );
+  return queue.remove(({ id }) => moot.has(id));
 }
 
 async function sendOne(api: DriverApi, record: WorkRecord): Promise<Outcome> {
