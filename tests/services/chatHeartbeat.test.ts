@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { NoAnswerError } from '@/services/api/errors';
+import { createConnection } from '@/services/chat/connection';
 import { ANSWER_MS, dial, HEARTBEAT_MS } from '@/services/chat/socket';
 
 beforeEach(() => void vi.useFakeTimers());
@@ -46,4 +47,21 @@ test('a socket that never says it is ready is given up', async () => {
   const { socket } = dialled();
   vi.advanceTimersByTime(ANSWER_MS);
   await expect(socket.ready).rejects.toThrow(NoAnswerError);
+});
+
+test('a socket that is dropped each time it opens is dialled less and less often', async () => {
+  const openSocket = vi.fn(() => {
+    const wire = { close() {}, onmessage: null, onclose: null };
+    setTimeout(() => wire.onmessage({ data: '{"type":"ready"}' }), 10);
+    setTimeout(() => wire.onclose(), 20);
+    return wire;
+  });
+  const core = {
+    api: { authorised: (attempt) => attempt('token') },
+    device: { apiUrl: 'https://api.dairy.example', now: Date.now, openSocket },
+  };
+  void createConnection(core as never, { isWanted: () => true, onFrame() {} }).nudge();
+  await vi.advanceTimersByTimeAsync(300_000);
+  expect(openSocket.mock.calls.length).toBeGreaterThan(19);
+  expect(openSocket.mock.calls.length).toBeLessThan(46);
 });
