@@ -5,8 +5,8 @@ const id = z.string();
 const instant = z.string();
 const avatarUrl = z.string().nullable();
 
-export const RUN_STATUSES = ['planned', 'active', 'paused', 'completed', 'cancelled'] as const;
-export const STOP_STATUSES = ['pending', 'arrived', 'completed', 'problem', 'skipped'] as const;
+const RUN_STATUSES = ['planned', 'active', 'paused', 'completed', 'cancelled'] as const;
+const STOP_STATUSES = ['pending', 'arrived', 'completed', 'problem', 'skipped'] as const;
 export const KEG_STATES = ['at_dairy', 'in_transit', 'at_venue', 'returning', 'retired'] as const;
 export const KEG_EVENT_KINDS = ['load', 'deliver', 'collect', 'unload'] as const;
 export const ISSUE_TYPES = [
@@ -102,7 +102,7 @@ export const listedKegSchema = z.object({
 export type ListedKeg = z.infer<typeof listedKegSchema>;
 
 /** Where a keg is, and the move that put it there. A move with no driver is the dairy's own. */
-export const kegPlaceSchema = z.object({
+const kegPlaceSchema = z.object({
   state: z.enum(KEG_STATES),
   currentVenueId: id.nullable(),
   lastMove: z.object({ eventId: id, at: instant, driverId: id.nullable() }).nullable(),

@@ -74,7 +74,7 @@ export async function openDriverServices(
       api.close();
       profileUpdates.stop();
       for (const unsubscribe of subscriptions) unsubscribe();
-      await Promise.allSettled(Object.values(lanes).map((lane) => lane.stop()));
+      await Promise.allSettled([...Object.values(lanes), stopDrafts].map((part) => part.stop()));
     },
   };
 }

@@ -23,7 +23,7 @@ export type Message = z.infer<typeof messageSchema>;
 export const tallySchema = z.object({ lastMessageAt: z.string().nullable(), unread: z.number() });
 export type Tally = z.infer<typeof tallySchema>;
 
-export const conversationSchema = tallySchema.extend({
+const conversationSchema = tallySchema.extend({
   id: z.string(),
   dairyId: z.string(),
   driverId: z.string(),

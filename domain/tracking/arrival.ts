@@ -2,7 +2,7 @@ import { getDistance } from 'geolib';
 import type { Coordinates, Stop } from '@/domain/model';
 import { isDriving, type Fix } from './fix';
 
-export const ARRIVAL_METRES = 100;
+const ARRIVAL_METRES = 100;
 const ACCURATE_METRES = 50;
 
 export type PlacedStop = Stop & { venue: Coordinates };

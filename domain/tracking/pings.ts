@@ -6,7 +6,7 @@ import { idField, instantField, latitudeField, longitudeField } from '@/domain/f
 import { headingField, isCurrent, speedField, type Fix } from './fix';
 
 export const PING_INTERVAL_MS = 30_000;
-export const PING_DISTANCE_METRES = 100;
+const PING_DISTANCE_METRES = 100;
 /** The most that a phone keeps, and so the most in one batch. */
 export const PINGS_MAX = 2_000;
 

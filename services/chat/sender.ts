@@ -7,7 +7,7 @@ import type { ChatSocket } from './socket';
 
 // On a fair link a photo goes up in this time, and the order is kept. On a bad one it can take
 // minutes, which "the gate is locked, what's the code?" does not have.
-export const PHOTO_PATIENCE_MS = 15_000;
+const PHOTO_PATIENCE_MS = 15_000;
 
 async function sendOne(
   socket: ChatSocket,

@@ -1,10 +1,8 @@
 /** What a driver has set at a stop ahead of confirming it, kept across screens and restarts. */
-import { createStore } from 'zustand/vanilla';
 import type { DriverCore } from '@/services/driverCore';
+import { openSavedStore } from '@/services/storage/savedStore';
 import type { Readable } from '@/services/store';
 import type { WorkService } from './workService';
-
-const DRAFTS_KEY = 'stopDrafts';
 
 export interface StopDraft {
   silent?: boolean;
@@ -15,14 +13,14 @@ export interface StopDraft {
 export interface StopDrafts {
   byStop: Readable<Record<string, StopDraft>>;
   change(stopId: string, changes: StopDraft): void;
+  stop(): Promise<void>;
 }
 
 export async function openStopDrafts(
   { cache }: DriverCore,
   work: WorkService,
 ): Promise<StopDrafts> {
-  const stored = await cache.read<Record<string, StopDraft>>(DRAFTS_KEY);
-  const byStop = createStore(() => stored ?? {});
+  const byStop = await openSavedStore<Record<string, StopDraft>>(cache, 'stopDrafts', {});
   return {
     byStop,
     change(stopId, changes) {
@@ -31,8 +29,7 @@ export async function openStopDrafts(
       const drafts = Object.fromEntries(kept);
       drafts[stopId] = { ...drafts[stopId], ...changes };
       byStop.setState(drafts, true);
-      // On a full phone the draft still holds in memory, and Confirm reports the lack of space.
-      cache.write(DRAFTS_KEY, drafts).catch(() => undefined);
     },
+    stop: byStop.close,
   };
 }

@@ -174,3 +174,15 @@ test('any number of rejections are dismissed in one change', async () => {
   await phone.driver.outbox.dismiss(phone.unsynced);
   expect(lengths).toEqual([0]);
 });
+
+test('Silent delivery, set while the disk took no writes, is saved once it does', async () => {
+  const { phone, stops } = await signedIn({ status: 'active' });
+  const saved = () => phone.sqlite.query("SELECT 1 FROM cache WHERE key = 'stopDrafts'");
+  await phone.sqlite.exec('PRAGMA query_only = true');
+  phone.driver.stopDrafts.change(stops[0].id, { silent: true });
+  await phone.driver.work.refresh();
+  await phone.sqlite.exec('PRAGMA query_only = false');
+  await expect.poll(saved).toHaveLength(1);
+  await phone.relaunch();
+  expect(phone.driver.stopDrafts.byStop.getState()).toEqual({ [stops[0].id]: { silent: true } });
+});
