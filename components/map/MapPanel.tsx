@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { Suspense, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNativeViews } from '@/components/NativeViewsContext';
@@ -22,6 +23,8 @@ function onMap({ id, position, venue }: StopView): MapStop {
 
 /** The top of Navigate: the map, or one line that says there is none. */
 export function MapPanel({ driver, stop, openStops, polyline = '' }: MapPanelProps): ReactElement {
+  // A driver at the wheel may not touch the phone to wake it.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { RouteMap } = useNativeViews();
   if (!RouteMap) {
     return (

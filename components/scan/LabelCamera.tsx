@@ -1,4 +1,5 @@
 import { CameraView, type BarcodeSettings } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +13,8 @@ interface LabelCameraProps {
 }
 
 export function LabelCamera({ torch, onRead, onFail }: LabelCameraProps): ReactElement {
+  // Scanning takes no touch, so the phone would lock halfway through a load.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const [ready, setReady] = useState(false);
   // A browser keeps the first handler, and a phone rebuilds its camera when one comes or goes.
   const reader = useRef(onRead);
@@ -25,7 +28,7 @@ export function LabelCamera({ torch, onRead, onFail }: LabelCameraProps): ReactE
       <CameraView
         style={StyleSheet.absoluteFill}
         facing="back"
-        // An iPhone’s torch stays dark if it is switched on before the camera runs.
+        // An iPhone's torch stays dark if it is switched on before the camera runs.
         enableTorch={torch && ready}
         barcodeScannerSettings={QR_ONLY}
         // Android's `data` is tidied for display.
