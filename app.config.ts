@@ -8,18 +8,15 @@ const LOCATION_REASON =
 // The App Store refuses a build without this, since expo-location links the motion framework.
 const MOTION_REASON = 'Kegaroo does not read your motion or fitness activity.';
 
-// Expo sets NODE_ENV to production whenever it bundles for a release. The address goes in that
-// bundle and not in `extra`, which a later step writes from another environment.
-const apiUrl = process.env.EXPO_PUBLIC_API_URL?.trim() ?? '';
-const isSecure = apiUrl.startsWith('https://') && URL.canParse(apiUrl);
-if (process.env.NODE_ENV === 'production' && !isSecure) {
+// The address goes in the bundle and not in `extra`, which a step with another environment writes.
+function requireHttps(apiUrl = ''): void {
+  if (apiUrl.trim().startsWith('https://') && URL.canParse(apiUrl)) return;
   throw new Error(
     "A release build needs EXPO_PUBLIC_API_URL set to the server's https address, such as https://api.kegaroo.example",
   );
 }
 
-export default ({ config }: ConfigContext): Partial<ExpoConfig> => ({
-  ...config,
+const phoneConfig: Partial<ExpoConfig> = {
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
   backgroundColor: colours.page,
@@ -78,4 +75,10 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => ({
       { image: './assets/logo.png', imageWidth: 120, backgroundColor: colours.page },
     ],
   ],
-});
+};
+
+export default ({ config }: ConfigContext): Partial<ExpoConfig> => {
+  // Expo sets NODE_ENV to production whenever it bundles for a release.
+  if (process.env.NODE_ENV === 'production') requireHttps(process.env.EXPO_PUBLIC_API_URL);
+  return { ...config, ...phoneConfig };
+};
