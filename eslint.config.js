@@ -52,6 +52,18 @@ export default defineConfig([
   layer('domain', [], [REACT, NODE]),
   layer('server', ['domain'], [REACT]),
   {
+    // Node, Chromium and the type checker all have these. A phone does not.
+    files: ['{app,components,contexts,domain,hooks,services}/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted' },
+        { property: 'throwIfAborted' },
+      ],
+      'no-restricted-globals': ['error', 'crypto', 'document', 'localStorage', 'Buffer'],
+    },
+  },
+  {
     files: ['index.ts'],
     rules: { 'no-restricted-imports': ['error', { patterns: [{ regex: '/(dev|tests|bench)/' }] }] },
   },
