@@ -127,6 +127,12 @@ test('every bad row is reported, and the good run is not saved', async () => {
     ['7/1/2027,H,Sam,Bravo,8:00,9:00', /Stop is empty/],
     ['7/1/2027,I,Sam,Alpha,11:00,12:00'],
     ['7/1/2027,I,Sam,Bravo,1:00,2:00', /hours before the previous stop’s starts .*am and pm/],
+    ['7/1/2027,J,Sam,Alpha,7:00,8:00'],
+    ['7/1/2027,J,Sam,Bravo,1:00,2:00', /hours before the previous stop’s starts .*am and pm/],
+    ['7/1/2027,K,Sam,Alpha,1:00,2:00 pm', /start could be 1:00 am or 1:00 pm/],
+    ['7/1/2027,L,Sam,Alpha,11:00,2:00 pm'],
+    ['7/1/2027,M,Sam,Alpha,06:00,8 pm'],
+    ['7/1/2027,N,Sam,Alpha,6 am,8:00'],
   ];
 
   expect(await complaints(bring(...faults.map(([row]) => row)))).toEqual(

@@ -1,7 +1,7 @@
 /** Gathers a file's rows into runs, with their stops in order and their windows as instants. */
 import type { ListedDriver } from '@/server/operator/directory';
 import { groupBy, nameKey } from '@/server/operator/names';
-import { DAY_MINUTES, timeInWords } from '@/server/operator/values/times';
+import { DAY_MINUTES, mayShareAfternoon, timeInWords } from '@/server/operator/values/times';
 import { wallClock } from '@/server/operator/values/zone';
 import { problemAt, type Place } from './outcome';
 import type { StopRow } from './runRows';
@@ -9,7 +9,8 @@ import type { Sheet } from './sheet';
 
 export const STOPS_PER_RUN_MAX = 500;
 const HALF_DAY = DAY_MINUTES / 2;
-const QUARTER_DAY = DAY_MINUTES / 4;
+// A stop may be listed a little out of turn, but one that is this early has lost its "pm".
+const SUSPECT_STEP_BACK = 3 * 60;
 
 export interface PlannedStop {
   venueId: string;
@@ -28,7 +29,8 @@ export interface RunPlan {
   stops: PlannedStop[];
 }
 
-type Complain = (row: StopRow, cause: string) => void;
+type Complain = (row: Place, cause: string) => void;
+type TimedRow = Omit<StopRow, 'start' | 'end'> & { start: number; end: number };
 
 export function runKey(date: string, name: string): string {
   return `${date} ${nameKey(name)}`;
@@ -63,7 +65,7 @@ export function planRuns({ rows, problems, notes }: Sheet<StopRow>, timeZone: st
 function inOrder(rows: StopRow[], complain: Complain): StopRow[] {
   const numbered = rows.some(({ stop }) => stop !== null);
   const contents = ({ venue, start, end, deliver, collect }: StopRow) =>
-    [venue.id, start, end, deliver ?? 0, collect ?? 0].join();
+    [venue.id, start.minutes, end.minutes, deliver ?? 0, collect ?? 0].join();
   const kept = new Map<string | number, StopRow>();
 
   for (const row of rows) {
@@ -83,10 +85,12 @@ function inOrder(rows: StopRow[], complain: Complain): StopRow[] {
 }
 
 /** Counts each window's minutes from the start of the run's date, also on the morning after. */
-function acrossMidnight(rows: StopRow[], complain: Complain): StopRow[] {
+function acrossMidnight(rows: StopRow[], complain: Complain): TimedRow[] {
   let previousStart = 0;
   return rows.map((row) => {
-    const end = row.end < row.start ? row.end + DAY_MINUTES : row.end;
+    const start = row.start.minutes;
+    const overnight = row.end.minutes < start;
+    const end = row.end.minutes + (overnight ? DAY_MINUTES : 0);
     const endsBefore = (what: string, minutes: number) =>
       complain(
         row,
@@ -94,18 +98,21 @@ function acrossMidnight(rows: StopRow[], complain: Complain): StopRow[] {
       );
     // From 11 pm to 1 am is a night run, but from 11:00 to 1:00 is likelier to lack its "pm".
     const stepBack = previousStart - end;
-    if (end !== row.end && end - row.start > HALF_DAY) endsBefore('before it', row.start);
-    else if (stepBack > QUARTER_DAY && stepBack <= HALF_DAY) {
+    if (overnight && end - start > HALF_DAY) endsBefore('before it', start);
+    else if (stepBack >= SUSPECT_STEP_BACK && stepBack <= HALF_DAY) {
       endsBefore('hours before the previous stop’s', previousStart);
+    } else if (mayShareAfternoon(row.start, row.end)) {
+      const readings = [start, start + HALF_DAY].map(timeInWords).join(' or ');
+      complain(row, `Window start could be ${readings}. Add am or pm.`);
     }
     const shift = stepBack > HALF_DAY ? DAY_MINUTES : 0;
-    previousStart = row.start + shift;
-    return { ...row, start: row.start + shift, end: end + shift };
+    previousStart = start + shift;
+    return { ...row, start: start + shift, end: end + shift };
   });
 }
 
 function plannedStop(
-  row: StopRow,
+  row: TimedRow,
   clock: ReturnType<typeof wallClock>,
   complain: Complain,
 ): PlannedStop {

@@ -5,7 +5,7 @@ import { groupBy, nameKey } from '@/server/operator/names';
 import { readDate } from '@/server/operator/values/dates';
 import { readKegCount, readStopNumber } from '@/server/operator/values/numbers';
 import { readName } from '@/server/operator/values/text';
-import { readTime } from '@/server/operator/values/times';
+import { readTime, type ClockTime } from '@/server/operator/values/times';
 import type { Csv } from './csv';
 import { blankable, optional, readSheet, required, type RowOf, type Sheet } from './sheet';
 import { VENUE_HEADINGS } from './venues';
@@ -16,6 +16,8 @@ const kegsTo = (verb: string) => [
   `Planned ${verb}`,
   `${verb} qty`,
 ];
+
+const readClockTime = (typed: string): ClockTime => ({ typed, minutes: readTime(typed) });
 
 const columnsFor = (drivers: ListedDriver[], findVenue: (name: string) => NamedVenue) => ({
   date: required(['Date', 'Run date', 'Delivery date'], readDate),
@@ -28,11 +30,11 @@ const columnsFor = (drivers: ListedDriver[], findVenue: (name: string) => NamedV
   venue: required([...VENUE_HEADINGS], findVenue),
   start: required(
     ['Window start', 'Window from', 'Start', 'Start time', 'From', 'Time from', 'Earliest'],
-    readTime,
+    readClockTime,
   ),
   end: required(
     ['Window end', 'Window to', 'End', 'End time', 'To', 'Time to', 'Until', 'Latest'],
-    readTime,
+    readClockTime,
   ),
   deliver: blankable(
     ['Deliver', 'Delivery', 'Deliveries', 'Drop off', 'Kegs out', 'Full', ...kegsTo('deliver')],

@@ -36,3 +36,14 @@ export function timeInWords(minutes: number): string {
   const hour = Math.floor(minutes / 60) % 24;
   return `${hour % 12 || 12}:${String(minutes % 60).padStart(2, '0')} ${hour < 12 ? 'am' : 'pm'}`;
 }
+
+export interface ClockTime {
+  typed: string;
+  minutes: number;
+}
+
+/** In "1:00 to 2:00 pm", the one "pm" may be meant for both. */
+export function mayShareAfternoon(start: ClockTime, end: ClockTime): boolean {
+  const isBare = /^[1-9]\d?[:.][\d:.]+$/.test(start.typed);
+  return isBare && /p/i.test(end.typed) && start.minutes + DAY_MINUTES / 2 <= end.minutes;
+}
