@@ -5,7 +5,7 @@
  * cannot make it delete the rest.
  */
 import { randomBytes } from 'node:crypto';
-import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, open, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 export interface Archive {
@@ -28,7 +28,10 @@ async function syncFolder(folder: string): Promise<void> {
 export async function openArchive(root: string): Promise<Archive> {
   const incoming = join(root, 'incoming');
   const markers = join(root, 'unsettled');
-  for (const folder of [incoming, markers]) await mkdir(folder, { recursive: true });
+  for (const folder of [root, incoming, markers]) {
+    await mkdir(folder, { recursive: true });
+    await access(folder, constants.W_OK);
+  }
   const markerOf = (path: string): string => join(markers, encodeURIComponent(path));
 
   const archive: Archive = {

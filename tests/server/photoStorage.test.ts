@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
-import { utimes, writeFile } from 'node:fs/promises';
+import { access, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterEach, expect, test, vi } from 'vitest';
 import { openArchive } from '@/server/photos/archive';
@@ -75,4 +75,9 @@ test('a contact’s photo is shown to that conversation’s driver alone, who ca
   expect((await client.delete(`/photos/${id}`)).status).toBe(422);
   expect((await client.get(`/photos/${id}`)).status).toBe(200);
   expect((await (await server.signIn(other.driver)).get(`/photos/${id}`)).status).toBe(404);
+});
+
+test('the server does not start on folders that it may not write, as after a restore by root', async () => {
+  vi.mocked(access).mockRejectedValueOnce(new Error('EACCES: permission denied'));
+  await expect(server.startSecond()).rejects.toThrow(/PHOTO_DIR: EACCES/);
 });
