@@ -1,8 +1,10 @@
 /**
  * Slows password guessing without letting one client lock out another. Failures count against an
  * email at an address: never against the email alone, which anyone could use up, nor against the
- * address alone, which a depot or a mobile carrier shares among many drivers.
+ * address alone, which a depot or a mobile carrier shares among many drivers. An address that
+ * tries one email after another is slowed down instead, and a right password still gets through.
  */
+import { Mutex } from 'async-mutex';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { ApiError } from '@/server/http/apiError';
 
@@ -11,6 +13,7 @@ export const FAILURES_MAX = 10;
 /** An address with this many failures is trying many emails, and gets fewer guesses at each. */
 export const SUSPECT_AFTER_FAILURES = 50;
 export const SUSPECT_FAILURES_MAX = 3;
+export const SUSPECT_PAUSE_MS = 2000;
 export const WAITING_PER_ADDRESS_MAX = 100;
 
 type Guard = <Result>(ip: string, email: string, attempt: () => Promise<Result>) => Promise<Result>;
@@ -35,6 +38,8 @@ export function limitSignIns(): Guard {
       } catch (error) {
         if (error instanceof ApiError && error.refusal.error === 'wrong_credentials') {
           await Promise.all([failures.penalty(address), failures.penalty(pair)]);
+          // Within its turn, so that neither hanging up nor asking in parallel skips the wait.
+          if (suspect) await new Promise((waited) => setTimeout(waited, SUSPECT_PAUSE_MS));
         }
         throw error;
       }
@@ -44,14 +49,14 @@ export function limitSignIns(): Guard {
 
 /** One attempt at a time from each address, so a burst neither outruns the count nor hogs the CPU. */
 function takeTurns() {
-  const queues = new Map<string, { last: Promise<unknown>; length: number }>();
+  const queues = new Map<string, { turns: Mutex; length: number }>();
   return async <Result>(address: string, attempt: () => Promise<Result>): Promise<Result> => {
-    const queue = queues.get(address) ?? { last: Promise.resolve(), length: 0 };
+    const queue = queues.get(address) ?? { turns: new Mutex(), length: 0 };
     if (queue.length >= WAITING_PER_ADDRESS_MAX) throw new ApiError('too_many_attempts');
-    const turn = queue.last.then(attempt, attempt);
-    queues.set(address, Object.assign(queue, { last: turn, length: queue.length + 1 }));
+    queue.length++;
+    queues.set(address, queue);
     try {
-      return await turn;
+      return await queue.turns.runExclusive(attempt);
     } finally {
       if (--queue.length === 0) queues.delete(address);
     }

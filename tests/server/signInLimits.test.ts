@@ -1,11 +1,13 @@
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import {
   FAILURES_MAX,
   limitSignIns,
   SUSPECT_AFTER_FAILURES,
   SUSPECT_FAILURES_MAX,
+  SUSPECT_PAUSE_MS,
   WAITING_PER_ADDRESS_MAX,
 } from '@/server/auth/signInLimits';
+import { ApiError } from '@/server/http/apiError';
 import { createDairy, createDriver } from '@/tests/support/fixtures';
 import { startTestServer } from '@/tests/support/server';
 
@@ -80,4 +82,16 @@ test('one address’s queue is bounded, and holds up no other', async () => {
   release();
   await queue;
   expect(await guard('203.0.113.6', 'late', async () => 'in')).toBe('in');
+});
+
+test('an address that tries one email after another gets one guess for each pause', async () => {
+  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const guard = limitSignIns();
+  const guess = vi.fn(() => Promise.reject(new ApiError('wrong_credentials')));
+  void times(WAITING_PER_ADDRESS_MAX, (n) => guard('203.0.113.8', `${n}`, guess).catch(() => {}));
+
+  await vi.advanceTimersByTimeAsync(9.5 * SUSPECT_PAUSE_MS);
+  expect(guess).toHaveBeenCalledTimes(SUSPECT_AFTER_FAILURES + 10);
+  expect(await guard('203.0.113.9', '0', async () => 'in')).toBe('in');
 });
