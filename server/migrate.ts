@@ -3,6 +3,7 @@ import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
 import { connectionConfig, type Queryable } from './db/pool';
+import { SetupError } from './settings';
 
 export const MIGRATIONS_DIR = fileURLToPath(new URL('migrations', import.meta.url));
 
@@ -13,6 +14,7 @@ export async function migrate(databaseUrl: string): Promise<string[]> {
   const client = new pg.Client(connectionConfig(databaseUrl));
   await client.connect();
   try {
+    await requireSuitable(client);
     // Held until the connection ends, so that it covers the role as well.
     await client.query('SELECT pg_advisory_lock($1)', [PG_MIGRATE_LOCK_ID]);
     const ran = await runner({
@@ -32,8 +34,32 @@ export async function migrate(databaseUrl: string): Promise<string[]> {
   }
 }
 
-/** Says why `migrate` has to be run, or gives null if the database is ready to serve. */
-export async function migrationNeeded(db: Queryable): Promise<string | null> {
+async function requireSuitable(db: Queryable): Promise<void> {
+  const { rows } = await db.query(`
+    SELECT current_user AS name, has_schema_privilege('public', 'CREATE') AS "mayCreate",
+      current_setting('server_encoding') AS encoding`);
+  const [{ name, mayCreate, encoding }] = rows;
+  if (!mayCreate) throw new Error(`The user "${name}" can’t create tables. Make it the owner.`);
+  // Any other would fail on a note with an emoji, and hold up all of that driver's later work.
+  if (encoding !== 'UTF8') {
+    throw new Error(
+      `Its encoding is ${encoding}. Make it with \`createdb --encoding=UTF8 --locale=C --template=template0\`.`,
+    );
+  }
+}
+
+export function unusableDatabase({ message, code }: NodeJS.ErrnoException): never {
+  const lacksPassword = message.includes('client password must be');
+  const reason = lacksPassword ? 'It asks for a password, and the address has none.' : message;
+  throw new SetupError(`Can’t use the database at DATABASE_URL: ${reason || code}`);
+}
+
+export async function requireMigrated(db: Queryable): Promise<void> {
+  const reason = await migrationNeeded(db).catch(unusableDatabase);
+  if (reason) throw new SetupError(`${reason} Run \`npm run operator -- migrate\` first.`);
+}
+
+async function migrationNeeded(db: Queryable): Promise<string | null> {
   const table = await db.query("SELECT WHERE to_regclass('migrations') IS NOT NULL");
   if (!table.rowCount) return 'The database has not been set up.';
 

@@ -27,7 +27,8 @@ function isProxy(name: string): boolean {
 const databaseSchema = z.object({
   DATABASE_URL: z.url({
     protocol: /^postgres(ql)?$/,
-    error: 'must be an address such as postgres://user:password@host:5432/kegaroo',
+    error:
+      'must be an address such as postgres://user:password@host:5432/kegaroo, with any # / or ? in the password percent-encoded',
   }),
 });
 

@@ -1,14 +1,19 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import type { Pool } from 'pg';
 import { pino, type Logger } from 'pino';
 import { createApp, type App } from './app';
 import { createAccessTokens } from './auth/accessTokens';
 import { openPool } from './db/pool';
-import { migrationNeeded } from './migrate';
+import { requireMigrated } from './migrate';
 import { SetupError, type Settings } from './settings';
 
+// PostgreSQL must give up before we do. It would not notice that we had gone, and each retry
+// behind another app's lock would leave one more session waiting, until it had none to spare.
+// These are set after connecting, since a pooler refuses them as start-up parameters.
+const SESSION_LIMITS = `SET lock_timeout = '5s'; SET statement_timeout = '15s';
+  SET idle_in_transaction_session_timeout = '20s'`;
+// For a link that dies in silence.
 const QUERY_TIMEOUT_MS = 20_000;
 const SHUTDOWN_GRACE_MS = 8000;
 // Longer than a proxy keeps an idle connection, or it would send requests down closing ones.
@@ -28,9 +33,8 @@ export async function startServer(
     max: settings.poolSize,
     // A new connection has to prepare its statements again.
     idleTimeoutMillis: 300_000,
-    // A link that dies in silence must not hold a request here, nor a driver's locks there.
     query_timeout: QUERY_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
+    onConnect: (db) => db.query(SESSION_LIMITS),
   });
   pool.on('error', ({ message }) => logger.warn({ reason: message }, 'database connection lost'));
 
@@ -43,7 +47,7 @@ export async function startServer(
   };
 
   try {
-    await checkDatabase(pool);
+    await requireMigrated(pool);
     app = await createApp({ pool, settings, logger, tokens, httpServer });
     httpServer.on('request', app.handler).listen(settings.port, settings.host);
     await once(httpServer, 'listening').catch(({ message }: Error) => {
@@ -54,13 +58,6 @@ export async function startServer(
     throw error;
   }
   return { port: (httpServer.address() as AddressInfo).port, close };
-}
-
-async function checkDatabase(pool: Pool): Promise<void> {
-  const reason = await migrationNeeded(pool).catch(({ message, code }: NodeJS.ErrnoException) => {
-    throw new SetupError(`Can’t use the database at DATABASE_URL: ${message || code}`);
-  });
-  if (reason) throw new SetupError(`${reason} Run \`npm run operator -- migrate\` first.`);
 }
 
 async function drain(httpServer: Server, graceMs: number): Promise<void> {

@@ -6,15 +6,10 @@ export interface Account {
   active: boolean;
 }
 
-export interface ActingDriver {
-  id: string;
-  dairyId: string;
-}
-
 /** The one test of whether an account may use the app: at sign-in, and on every request after. */
-export function admit(account: Account | undefined): ActingDriver {
+export function admit(account: Account | undefined): Account {
   if (!account) throw new ApiError('session_expired');
   if (!account.active) throw new ApiError('account_not_active');
   if (!account.dairyId) throw new ApiError('no_dairy');
-  return { id: account.id, dairyId: account.dairyId };
+  return account;
 }

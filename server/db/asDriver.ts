@@ -1,32 +1,28 @@
 import type { Pool } from 'pg';
-import { admit, type ActingDriver, type Account } from '@/server/auth/admit';
+import { admit, type Account } from '@/server/auth/admit';
 import type { Queryable } from './pool';
 import { statement } from './statement';
-import { inTransaction } from './transaction';
+import { inTransaction, type TransactionOptions } from './transaction';
 
 const actAs = statement<Account>(`
   SELECT $1::uuid AS id, dairy_id AS "dairyId", active
   FROM act_as_driver($1) WHERE active IS NOT NULL`);
 
-interface Options {
-  /** Read only, with every query seeing the database as it stood at the first. */
-  snapshot?: boolean;
-}
-
 /** Runs `work` in a transaction under the row rules, if the driver may still use the app. */
 export function asDriver<Result>(
   pool: Pool,
   driverId: string,
-  work: (db: Queryable, driver: ActingDriver) => Promise<Result>,
-  { snapshot = false }: Options = {},
+  work: (db: Queryable) => Promise<Result>,
+  options?: TransactionOptions,
 ): Promise<Result> {
   return inTransaction(
     pool,
     async (db) => {
       const [account] = await actAs(db, driverId);
-      return work(db, admit(account));
+      admit(account);
+      return work(db);
     },
-    snapshot ? 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY' : undefined,
+    options,
   );
 }
 

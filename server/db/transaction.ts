@@ -2,8 +2,13 @@ import pg from 'pg';
 import { ApiError } from '@/server/http/apiError';
 
 // SQLSTATEs that say nothing against the request: lost connection, read-only standby, idle
-// timeout, deadlock, lack of resources, shutdown or cancellation.
-const PASSING_TROUBLE = /^(08|25006|25P03|40|53|57)/;
+// timeout, deadlock, lack of resources, a lock held too long, shutdown or cancellation.
+const PASSING_TROUBLE = /^(08|25006|25P03|40|53|55P03|57)/;
+
+export interface TransactionOptions {
+  /** Read only, with every query seeing the database as it stood at the first. */
+  snapshot?: boolean;
+}
 
 export function isUniqueViolation(error: unknown): error is pg.DatabaseError {
   return error instanceof pg.DatabaseError && error.code === '23505';
@@ -16,8 +21,9 @@ export function isUniqueViolation(error: unknown): error is pg.DatabaseError {
 export async function inTransaction<Result>(
   pool: pg.Pool,
   work: (db: pg.PoolClient) => Promise<Result>,
-  begin = 'BEGIN ISOLATION LEVEL READ COMMITTED',
+  { snapshot }: TransactionOptions = {},
 ): Promise<Result> {
+  const begin = `BEGIN ISOLATION LEVEL ${snapshot ? 'REPEATABLE READ READ ONLY' : 'READ COMMITTED'}`;
   const db = await pool.connect().catch((cause: unknown) => {
     throw new ApiError('unavailable', undefined, { cause });
   });

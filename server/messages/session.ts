@@ -1,4 +1,5 @@
 /** One driver's open socket, from its `ready` to its end. */
+import { Mutex } from 'async-mutex';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { RawData, WebSocket } from 'ws';
@@ -60,9 +61,9 @@ export function openSession(
   let retry: NodeJS.Timeout | undefined;
 
   // One thing at a time keeps the messages in order, and a socket to one database connection.
-  let last = Promise.resolve();
+  const turns = new Mutex();
   const inTurn = (task: () => Promise<void>) =>
-    (last = last.then(() => (isOpen() ? task() : undefined)));
+    turns.runExclusive(() => (isOpen() ? task() : undefined));
 
   function judge(cause: unknown): ApiError {
     const error = explainFailure(cause, logger);

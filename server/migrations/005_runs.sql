@@ -9,8 +9,9 @@ CREATE TABLE runs (
   started_at timestamptz(3),
   finished_at timestamptz(3),
   UNIQUE (id, driver_id, dairy_id),
-  -- Deferred, since one statement may finish a run and start the next in either order.
-  CONSTRAINT one_active_run EXCLUDE (driver_id WITH =) WHERE (status = 'active')
+  -- Deferred, since one statement may finish a run and start the next in either order. For each
+  -- dairy, since a driver who is moved can neither see nor finish a run that they left behind.
+  CONSTRAINT one_active_run EXCLUDE (driver_id WITH =, dairy_id WITH =) WHERE (status = 'active')
     DEFERRABLE INITIALLY DEFERRED
 );
 -- A cancelled run gives up its name to the run that replaces it.
@@ -37,7 +38,8 @@ CREATE TABLE stops (
   arrived_at timestamptz(3),
   completed_at timestamptz(3),
   silent boolean NOT NULL DEFAULT false,
-  CHECK (window_start <= window_end),
+  CONSTRAINT stops_window_check
+    CHECK (window_start <= window_end AND isfinite(window_start) AND isfinite(window_end)),
   UNIQUE (run_id, sequence),
   FOREIGN KEY (run_id, driver_id, dairy_id) REFERENCES runs (id, driver_id, dairy_id),
   FOREIGN KEY (venue_id, dairy_id) REFERENCES venues (id, dairy_id)

@@ -26,17 +26,36 @@ CREATE INDEX ON keg_events (run_id);
 
 CREATE TABLE keg_corrections (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  applied_order bigint NOT NULL DEFAULT nextval('keg_trail_order'),
+  applied_order bigint NOT NULL,
   keg_id uuid NOT NULL REFERENCES kegs,
   from_state keg_state NOT NULL,
   from_venue_id uuid REFERENCES venues,
   to_state keg_state NOT NULL,
   to_venue_id uuid REFERENCES venues,
   reason text NOT NULL CHECK (reason <> ''),
-  at timestamptz(3) NOT NULL DEFAULT now()
+  at timestamptz(3) NOT NULL
 );
 CREATE INDEX ON keg_corrections (keg_id);
 ALTER TABLE keg_corrections ENABLE ROW LEVEL SECURITY;
+
+-- A trigger, so that it holds whichever of the platform's apps corrects a keg. The correction
+-- becomes the keg's last move, which neither Undo nor an older scan can overwrite.
+CREATE FUNCTION apply_correction() RETURNS trigger
+LANGUAGE plpgsql SET search_path = public, pg_temp AS $$
+BEGIN
+  SELECT state, current_venue_id INTO NEW.from_state, NEW.from_venue_id
+  FROM kegs WHERE id = NEW.keg_id FOR NO KEY UPDATE;
+  -- Only once the keg is locked, or a scan that it waited for would seem to come after it.
+  NEW.applied_order := nextval('keg_trail_order');
+  NEW.at := clock_timestamp();
+  UPDATE kegs SET state = NEW.to_state, current_venue_id = NEW.to_venue_id,
+    last_move_id = NEW.id, last_move_at = NEW.at, last_move_driver_id = NULL
+  WHERE id = NEW.keg_id;
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER apply_correction BEFORE INSERT ON keg_corrections
+FOR EACH ROW EXECUTE FUNCTION apply_correction();
 
 -- A driver leaves a keg at a venue of their own, or by Undo at one that they took it from.
 CREATE FUNCTION may_leave_keg_at(keg uuid, venue uuid) RETURNS boolean LANGUAGE plpgsql STABLE AS $$

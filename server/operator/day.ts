@@ -63,7 +63,7 @@ const PHOTOS = `
   SELECT ${AT_STOP}, p.storage_path AS path, (SELECT type FROM issues WHERE id = p.issue_id) AS issue,
     p.taken_at AS "takenAt"
   FROM ${STOPS} JOIN photos p ON p.stop_id = s.id
-  WHERE p.removed_at IS NULL AND p.storage_path IS NOT NULL ORDER BY ${STOP_ORDER}, p.taken_at`;
+  WHERE p.removed_at IS NULL ORDER BY ${STOP_ORDER}, p.taken_at`;
 
 const POSITIONS = `
   SELECT ${RUN}, d.display_name AS driver, p.*
@@ -96,6 +96,6 @@ export function dayReport(pool: Pool, dairy: Dairy, date: string): Promise<DayRe
         positions: await read(POSITIONS),
       };
     },
-    'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY',
+    { snapshot: true },
   );
 }

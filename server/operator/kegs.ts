@@ -1,9 +1,7 @@
-import type { Pool } from 'pg';
 import { looseCode, matchKeg, normaliseCode } from '@/domain/kegCodes';
 import type { KegEventKind, KegState, ListedKeg } from '@/domain/model';
 import { STATE_AFTER } from '@/domain/work/kegRules';
 import type { Queryable } from '@/server/db/pool';
-import { inTransaction } from '@/server/db/transaction';
 import { LISTED_KEG_COLUMNS } from '@/server/work/rows';
 import { venueFinder, type Dairy } from './directory';
 import { OperatorError, quoted, refuse } from './errors';
@@ -81,33 +79,21 @@ export async function findKeg(db: Queryable, dairy: Dairy, code: string): Promis
   throw new OperatorError(`${dairy.name} has no keg with the code ${quoted(code)}.`);
 }
 
-/** The correction becomes the keg's last move, which neither Undo nor an older scan can overwrite. */
-export function correctKeg(
-  pool: Pool,
+export async function correctKeg(
+  db: Queryable,
   dairy: Dairy,
   { code, state, venue: venueName, reason }: Correction,
 ): Promise<{ code: string; from: KegWhereabouts; to: KegWhereabouts }> {
-  return inTransaction(pool, async (db) => {
-    const conflict = placeConflict(state, venueName);
-    if (conflict) throw new OperatorError(conflict);
-    const keg = await findKeg(db, dairy, code);
-    const venue = venueName ? (await venueFinder(db, dairy))(venueName) : undefined;
-
-    await db.query('SELECT FROM kegs WHERE id = $1 FOR NO KEY UPDATE', [keg.id]);
-    const from = await readKeg(db, keg.id);
-    await db.query(
-      `WITH correction AS (
-         INSERT INTO keg_corrections (keg_id, from_state, from_venue_id, to_state, to_venue_id, reason, at)
-         SELECT id, state, current_venue_id, $2, $3, $4, clock_timestamp() FROM kegs WHERE id = $1
-         RETURNING *
-       )
-       UPDATE kegs SET state = c.to_state, current_venue_id = c.to_venue_id,
-         last_move_id = c.id, last_move_at = c.at, last_move_driver_id = NULL
-       FROM correction c WHERE kegs.id = $1`,
-      [keg.id, state, venue?.id, reason],
-    );
-    return { code: keg.code, from, to: { state, venue: venue?.name ?? null } };
-  });
+  const conflict = placeConflict(state, venueName);
+  if (conflict) throw new OperatorError(conflict);
+  const keg = await findKeg(db, dairy, code);
+  const venue = venueName ? (await venueFinder(db, dairy))(venueName) : undefined;
+  const { rows } = await db.query(
+    `INSERT INTO keg_corrections (keg_id, to_state, to_venue_id, reason) VALUES ($1, $2, $3, $4)
+     RETURNING from_state AS state, (SELECT name FROM venues WHERE venues.id = from_venue_id) AS venue`,
+    [keg.id, state, venue?.id, reason],
+  );
+  return { code: keg.code, from: rows[0], to: { state, venue: venue?.name ?? null } };
 }
 
 export async function kegTrail(

@@ -50,10 +50,7 @@ async function workADay(dairy) {
       'position_pings',
       { driver_id: driver.id, run_id: run.id, lat: -37, lng: 144, at: problem.at },
     ],
-    [
-      'keg_corrections',
-      { keg_id: keg.id, from_state: 'retired', to_state: 'at_dairy', reason: 'Found' },
-    ],
+    ['keg_corrections', { keg_id: keg.id, to_state: 'at_dairy', reason: 'Found' }],
   ]) {
     await rows(...insertion(table, row));
   }

@@ -89,6 +89,25 @@ describe('the database', () => {
     await expect(startTestServer({ database })).rejects.toThrow(/006_kegs.*-- migrate/);
   });
 
+  test.each(['LATIN1', 'SQL_ASCII'])(
+    'is not set up in %s, which can’t hold every note',
+    async (name) => {
+      const { url } = await newDatabase({
+        migrated: false,
+        settings: `ENCODING ${name} LOCALE 'C'`,
+      });
+      await expect(migrate(url)).rejects.toThrow(`Its encoding is ${name}.`);
+    },
+  );
+
+  test('is not set up by a user who may not create tables, and the message says so', async () => {
+    const database = await newDatabase({ migrated: false, managed: true });
+    await database.rows('REVOKE CREATE ON SCHEMA public FROM pg_database_owner');
+    await expect(migrate(database.url)).rejects.toThrow(
+      /can’t create tables\. Make it the owner\.$/,
+    );
+  });
+
   test('gets its role back from migrate after a restore to another cluster', async () => {
     const database = await newDatabase({ managed: true });
     await database.pool.query(`

@@ -16,6 +16,8 @@ export interface TestDatabase {
 
 interface Options {
   migrated?: boolean;
+  /** What follows the name in CREATE DATABASE. */
+  settings?: string;
   /** Owned, as on managed PostgreSQL, by a new user who has CREATEROLE but is no superuser. */
   managed?: boolean;
 }
@@ -35,6 +37,7 @@ export async function administer(...statements: string[]): Promise<void> {
 
 export async function createDatabase({
   migrated = true,
+  settings = "ENCODING 'UTF8'",
   managed = false,
 }: Options = {}): Promise<TestDatabase> {
   const name = `kegaroo_test_${randomBytes(6).toString('hex')}`;
@@ -51,7 +54,7 @@ export async function createDatabase({
     url.searchParams.set('password', password);
   }
   await administer(
-    `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8' ${managed ? `OWNER ${name}` : ''}`,
+    `CREATE DATABASE ${name} TEMPLATE template0 ${settings} ${managed ? `OWNER ${name}` : ''}`,
   );
 
   const pool = openPool(url.href, { max: 4, idleTimeoutMillis: 2000 });

@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { migrate } from '@/server/migrate';
+import { migrate, unusableDatabase } from '@/server/migrate';
 import { addDairy, updateDairy, type NewDairy } from '@/server/operator/accounts';
 import { listDairies } from '@/server/operator/directory';
 import { OperatorError } from '@/server/operator/errors';
@@ -7,7 +7,7 @@ import { readAvatarUrl, readName } from '@/server/operator/values/text';
 import { readTimeZone } from '@/server/operator/values/zone';
 import { counted } from '@/server/operator/wording';
 import { readDatabaseUrl } from '@/server/settings';
-import { unusableDatabase, withDairy, withDatabase } from './database';
+import { withDairy, withDatabase } from './database';
 import {
   checkedOption,
   dairyOption,
