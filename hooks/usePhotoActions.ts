@@ -1,9 +1,14 @@
 import { useState } from 'react';
+import { useAppServices } from '@/contexts/AppServicesContext';
 import { useDriver } from '@/contexts/DriverContext';
 import type { Refusal } from '@/domain/errors';
+import type { PhotoView } from '@/domain/photos/view';
+import { useLive } from './useLive';
 
-/** Each action answers whether it went through. */
 interface PhotoActions {
+  /** What to show beside Retry. With no signal, the screen already says why a photo waits. */
+  problemOf: (photo: PhotoView) => string | null;
+  /** These two answer whether they went through. */
   retry: (id: string) => Promise<boolean>;
   remove: (id: string) => Promise<boolean>;
   /** Why the last one did not. */
@@ -12,6 +17,7 @@ interface PhotoActions {
 
 export function usePhotoActions(): PhotoActions {
   const { photos } = useDriver();
+  const online = useLive(useAppServices().online);
   const [refused, setRefused] = useState<string | null>(null);
 
   function report(refusal: Refusal | null): boolean {
@@ -19,6 +25,7 @@ export function usePhotoActions(): PhotoActions {
     return !refusal;
   }
   return {
+    problemOf: ({ state, problem }) => (online || state === 'rejected' ? problem : null),
     retry: (id) => photos.retry(id).then(report),
     remove: (id) => photos.remove(id).then(report),
     refused,

@@ -9,7 +9,6 @@ import { usePhoto } from './usePhoto';
 export interface PhotoSource {
   /** A local file. It is the thumbnail, if there is one, until the full photo has been fetched. */
   uri: string | null;
-  loading: boolean;
   problem: string | null;
   retry: () => void;
 }
@@ -40,7 +39,6 @@ export function usePhotoSource(idOrPath: string, size: 'thumbnail' | 'full'): Ph
   const fetched = !local && latest?.id === id ? latest : null;
   return {
     uri: local ?? fetched?.uri ?? own?.thumbnailUri ?? null,
-    loading: !local && !fetched,
     problem: fetched?.problem ?? null,
     retry() {
       setLatest(null);

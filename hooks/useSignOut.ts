@@ -22,7 +22,6 @@ export function useSignOut(): SignOut {
     unsynced,
     activeRunName,
     busy,
-    // A driver who was shown nothing to lose has not agreed to lose anything.
-    confirm: () => run(() => account.signOut({ discardUnsynced: unsynced.length > 0 })),
+    confirm: () => run(() => account.signOut(unsynced)),
   };
 }

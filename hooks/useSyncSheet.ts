@@ -19,7 +19,7 @@ interface SyncSheetModel {
 }
 
 export function useSyncSheet(): SyncSheetModel {
-  const { outbox } = useDriver();
+  const { outbox, work } = useDriver();
   const online = useLive(useAppServices().online);
   const unsynced = useLive(outbox.unsynced);
   const [retrying, run] = useBusy();
@@ -32,7 +32,13 @@ export function useSyncSheet(): SyncSheetModel {
     retrying,
     retried,
     error,
-    retry: () => run(() => outbox.retryNow().then(() => setRetried(true))),
+    retry: () =>
+      run(async () => {
+        // Every lane tries again, but a photo can take minutes, so the button waits only for the scans.
+        void outbox.retryNow();
+        await work.retryNow();
+        setRetried(true);
+      }),
     dismiss: (items) =>
       void outbox
         .dismiss(items)

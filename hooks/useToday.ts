@@ -1,7 +1,8 @@
 import { useAppServices } from '@/contexts/AppServicesContext';
 import { useDriver } from '@/contexts/DriverContext';
+import { destinationOf } from '@/domain/navigation/directions';
 import { runsOfToday } from '@/domain/work/today';
-import type { RunView } from '@/domain/work/view';
+import type { RunView, StopView } from '@/domain/work/view';
 import { useLive } from './useLive';
 import { useNow } from './useNow';
 
@@ -12,6 +13,7 @@ interface Today {
   runs: RunView[] | null;
   /** The run to drive now, which gets the screen's one bright button. */
   leadRunId: string | undefined;
+  nextStopOf: (run: RunView) => StopView | null;
   downloadError: string | null;
   downloadedAt: string | undefined;
   online: boolean;
@@ -19,11 +21,12 @@ interface Today {
 }
 
 export function useToday(): Today {
-  const { profile, work } = useDriver();
+  const { profile, tracking, work } = useDriver();
   const online = useLive(useAppServices().online);
   const driverName = useLive(profile, ({ displayName }) => displayName);
   const view = useLive(work.view);
   const downloadError = useLive(work.downloadError);
+  const position = useLive(tracking.position);
   const now = useNow();
   const runs = runsOfToday(view, now);
   const lead =
@@ -33,6 +36,7 @@ export function useToday(): Today {
     driverName,
     runs,
     leadRunId: lead?.id,
+    nextStopOf: ({ stops }) => destinationOf(stops, position),
     downloadError,
     downloadedAt: view.downloaded?.at,
     online,

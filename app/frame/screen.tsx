@@ -1,12 +1,15 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Header } from '@/components/ui/Header';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
-import { TapShield } from '@/components/ui/TapShield';
 import { OfflineBanner } from './offline-banner';
 import { SyncStatus } from './sync-status';
 
@@ -43,51 +46,57 @@ export function Screen({
   children,
 }: ScreenFrameProps): ReactElement {
   const navigation = useNavigation();
-  const focused = useIsFocused();
   const insets = useSafeAreaInsets();
   const isTab = navigation.getState()?.type === 'tab';
   const actionBar = actions ? <ActionBar>{actions}</ActionBar> : null;
 
   return (
-    <View
-      className="flex-1 bg-page"
-      style={{ paddingBottom: isTab || actions ? 0 : insets.bottom }}
+    <KeyboardAvoidingView
+      enabled={body === 'fixed'}
+      behavior="padding"
+      // The keyboard covers the home bar, so the buttons no longer need to clear it.
+      keyboardVerticalOffset={-insets.bottom}
+      style={{ flex: 1 }}
     >
-      <Header
-        title={title}
-        subtitle={subtitle}
-        onBack={isTab ? undefined : navigation.goBack}
-        right={<SyncStatus />}
-      />
-      {offlineBanner && <OfflineBanner />}
-      {body === 'fixed' && <View className="flex-1">{children}</View>}
-      {body === 'scroll' && (
-        <ScrollView
-          ref={scrollRef}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-          refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-        >
-          {children}
-        </ScrollView>
-      )}
-      {body === 'form' ? (
-        <>
-          <KeyboardAwareScrollView
-            bottomOffset={FIELD_CLEARANCE}
+      <View
+        className="flex-1 bg-page"
+        style={{ paddingBottom: isTab || actions ? 0 : insets.bottom }}
+      >
+        <Header
+          title={title}
+          subtitle={subtitle}
+          onBack={isTab ? undefined : navigation.goBack}
+          right={<SyncStatus />}
+        />
+        {offlineBanner && <OfflineBanner />}
+        {body === 'fixed' && <View className="flex-1">{children}</View>}
+        {body === 'scroll' && (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
+            refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
           >
             {children}
-          </KeyboardAwareScrollView>
-          <KeyboardStickyView offset={{ opened: insets.bottom }}>{actionBar}</KeyboardStickyView>
-        </>
-      ) : (
-        actionBar
-      )}
-      {focused && <TapShield />}
-    </View>
+          </ScrollView>
+        )}
+        {body === 'form' ? (
+          <>
+            <KeyboardAwareScrollView
+              bottomOffset={FIELD_CLEARANCE}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </KeyboardAwareScrollView>
+            <KeyboardStickyView offset={{ opened: insets.bottom }}>{actionBar}</KeyboardStickyView>
+          </>
+        ) : (
+          actionBar
+        )}
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/app/frame/screen';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Banner } from '@/components/ui/Banner';
@@ -15,7 +13,6 @@ import { ThreadSendBox } from './thread-send-box';
 export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
   const { conversationId } = route.params;
   const { conversation, rows, behind, error, refresh, older } = useThread(conversationId);
-  const insets = useSafeAreaInsets();
 
   if (!conversation) {
     return (
@@ -31,37 +28,30 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
 
   const { name } = conversation.contact;
   return (
-    // The keyboard covers the home bar, so the send box no longer needs to clear it.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={{ flex: 1 }}
+    <Screen
+      title={name}
+      subtitle={workplaceOf(conversation)}
+      body="fixed"
+      actions={<ThreadSendBox conversationId={conversationId} />}
     >
-      <Screen
-        title={name}
-        subtitle={workplaceOf(conversation)}
-        body="fixed"
-        actions={<ThreadSendBox conversationId={conversationId} />}
-      >
-        {behind && error && (
-          <Banner
-            message="The latest messages aren’t downloaded yet."
-            action={{ label: 'Try again', onPress: refresh }}
-            className="mx-4 mt-3"
+      {behind && error && (
+        <Banner
+          message="The latest messages aren’t downloaded yet."
+          action={{ label: 'Try again', onPress: refresh }}
+          className="mx-4 mt-3"
+        />
+      )}
+      {rows.length > 0 && <MessageList rows={rows} contactName={name} older={older} />}
+      {rows.length === 0 && behind && !error && <Loading label="Getting your messages" />}
+      {rows.length === 0 && !behind && (
+        <ScrollArea contentClassName="p-4">
+          <EmptyState
+            icon="chatbubble-ellipses"
+            title="No messages yet"
+            message={`Write to ${name} below. With no signal, it goes as soon as you have some.`}
           />
-        )}
-        {rows.length > 0 && <MessageList rows={rows} contactName={name} older={older} />}
-        {rows.length === 0 && behind && !error && <Loading label="Getting your messages" />}
-        {rows.length === 0 && !behind && (
-          <ScrollArea contentClassName="p-4">
-            <EmptyState
-              icon="chatbubble-ellipses"
-              title="No messages yet"
-              message={`Write to ${name} below. With no signal, it goes as soon as you have some.`}
-            />
-          </ScrollArea>
-        )}
-      </Screen>
-    </KeyboardAvoidingView>
+        </ScrollArea>
+      )}
+    </Screen>
   );
 }

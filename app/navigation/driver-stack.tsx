@@ -31,10 +31,13 @@ const theme: Theme = {
   fonts: { regular: font, medium: font, bold: font, heavy: font },
 };
 
+// From iOS 26 a swipe anywhere goes back, which a glove or a drag of the map would set off.
+const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function DriverStack(): ReactElement {
   return (
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={DriverTabs} />
         <Stack.Screen name="RunDetail" component={RunDetailScreen} />
         <Stack.Screen name="Navigate" component={NavigateScreen} />

@@ -32,7 +32,7 @@ export function DriverTabs(): ReactElement {
         tabBarInactiveTintColor: palette.muted,
         tabBarStyle: { height: 64 + insets.bottom, paddingTop: 4 },
         tabBarLabelStyle: { fontSize: 13, lineHeight: 18 },
-        tabBarBadgeStyle: { color: palette.page },
+        tabBarBadgeStyle: { color: palette.page, end: -14 },
         tabBarIcon: ({ focused }) => (
           <Icon name={icons[route.name]} size={24} colour={focused ? 'primary' : 'muted'} />
         ),

@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
-import { useAppServices } from '@/contexts/AppServicesContext';
 import { PHOTOS_MAX, refuseIfFull, type PhotoTarget } from '@/domain/photos/target';
 import { countHeld, type PhotoView } from '@/domain/photos/view';
-import { useLive } from '@/hooks/useLive';
 import { usePhotoActions } from '@/hooks/usePhotoActions';
 
 interface PhotoSetProps {
@@ -21,10 +20,24 @@ interface PhotoSetProps {
 /** The photos of one stop or problem, with what is wrong with any of them. */
 export function PhotoSet({ label, target, photos, editable }: PhotoSetProps): ReactElement {
   const navigation = useNavigation();
-  const online = useLive(useAppServices().online);
-  const { retry, refused } = usePhotoActions();
+  const { problemOf, retry, refused } = usePhotoActions();
   const held = countHeld(photos);
   const canAdd = editable && !refuseIfFull(target, held);
+  const count = `${held} of ${PHOTOS_MAX[target.kind]}`;
+  const add = (): void => navigation.navigate('PhotoCapture', { target });
+
+  // One row until there is a photo, which leaves a small phone room for what comes below.
+  if (canAdd && photos.length === 0) {
+    return (
+      <View className="-my-1.5 flex-row flex-wrap items-center justify-between gap-2">
+        <View>
+          <Text variant="label">{label}</Text>
+          <Text variant="detail">{count}</Text>
+        </View>
+        <Button compact variant="outline" icon="camera" label="Add photo" onPress={add} />
+      </View>
+    );
+  }
 
   return (
     <View className="gap-3">
@@ -33,26 +46,26 @@ export function PhotoSet({ label, target, photos, editable }: PhotoSetProps): Re
           <Text variant="label" className="shrink">
             {label}
           </Text>
-          <Text variant="detail">{`${held} of ${PHOTOS_MAX[target.kind]}`}</Text>
+          <Text variant="detail">{count}</Text>
         </View>
       ) : null}
       <PhotoGrid
         photos={photos}
         onOpen={({ id }) => navigation.navigate('PhotoViewer', { photoId: id })}
-        onAdd={canAdd ? () => navigation.navigate('PhotoCapture', { target }) : undefined}
+        onAdd={canAdd ? add : undefined}
       />
-      {photos.map(({ id, state, problem }, index) =>
-        // With no signal, the screen already says why a photo waits.
-        problem && (online || state === 'rejected') ? (
+      {photos.map((photo, index) => {
+        const problem = problemOf(photo);
+        return problem ? (
           <Banner
-            key={id}
-            tone={state === 'rejected' ? 'bad' : 'waiting'}
+            key={photo.id}
+            tone={photo.state === 'rejected' ? 'bad' : 'waiting'}
             title={`Photo ${index + 1}`}
             message={problem}
-            action={{ label: 'Retry', onPress: () => void retry(id) }}
+            action={{ label: 'Retry', onPress: () => void retry(photo.id) }}
           />
-        ) : null,
-      )}
+        ) : null;
+      })}
       <FieldError message={refused} />
     </View>
   );

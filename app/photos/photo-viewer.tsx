@@ -6,7 +6,7 @@ import { PhotoFacts } from '@/components/photos/PhotoFacts';
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FieldError } from '@/components/ui/FieldError';
 import { Loading } from '@/components/ui/Loading';
@@ -20,7 +20,8 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   const photo = usePhoto(photoId);
   const source = usePhotoSource(photoId, 'full');
   const removable = useIsRemovable(photo);
-  const { retry, remove, refused } = usePhotoActions();
+  const { problemOf, retry, remove, refused } = usePhotoActions();
+  const problem = photo && problemOf(photo);
   const [asking, setAsking] = useState(false);
   const title = photo ? PHOTO_TITLES[photo.target.kind] : 'Photo';
 
@@ -33,7 +34,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
     <Screen
       title={title}
       body="fixed"
-      offlineBanner={!source.problem && !photo?.problem}
+      offlineBanner={!source.problem}
       actions={
         removable && (
           <Button
@@ -66,10 +67,10 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
       {photo && (
         <View className="gap-2.5 bg-bar px-4 py-3">
           <PhotoFacts photo={photo} />
-          {photo.problem ? (
+          {problem ? (
             <Banner
               tone={photo.state === 'rejected' ? 'bad' : 'waiting'}
-              message={photo.problem}
+              message={problem}
               action={{ label: 'Retry', onPress: () => void retry(photo.id) }}
             />
           ) : null}
@@ -85,17 +86,14 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
         </View>
       )}
 
-      <Dialog
+      <DiscardDialog
         visible={asking}
         title="Remove this photo?"
         message="It is deleted from this phone and from the dairy’s records."
-        onClose={() => setAsking(false)}
-        actions={
-          <>
-            <Button variant="danger" icon="trash" label="Remove" onPress={removeAndLeave} />
-            <Button variant="outline" label="Keep photo" onPress={() => setAsking(false)} />
-          </>
-        }
+        discardLabel="Remove"
+        keepLabel="Keep photo"
+        onDiscard={removeAndLeave}
+        onKeep={() => setAsking(false)}
       />
     </Screen>
   );

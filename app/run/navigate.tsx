@@ -23,7 +23,9 @@ export function NavigateScreen({ route, navigation }: ScreenProps<'Navigate'>): 
     return (
       <Screen
         title="Navigate"
-        actions={<Button label="Back to the run" onPress={navigation.goBack} className="grow" />}
+        actions={
+          <Button icon="list" label="Back to run" onPress={navigation.goBack} className="grow" />
+        }
       >
         <NowhereToGo status={run?.status} />
       </Screen>
@@ -54,7 +56,7 @@ export function NavigateScreen({ route, navigation }: ScreenProps<'Navigate'>): 
         driver={driver}
         stop={stop}
         openStops={run.openStops}
-        polyline={directions.route?.polyline}
+        polyline={atDoor ? undefined : directions.route?.polyline}
       />
       <ScrollView tabIndex={0} className="flex-1" contentContainerClassName="grow gap-3 p-4">
         <Destination stop={stop} now={now} />

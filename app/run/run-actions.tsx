@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { TapShield } from '@/components/ui/TapShield';
+import { useDriver } from '@/contexts/DriverContext';
 import type { RunView } from '@/domain/work/view';
+import { useLive } from '@/hooks/useLive';
 import type { RunAction } from '@/hooks/useRunControls';
 import { FinishRunButton } from './finish-run-button';
 
@@ -12,16 +13,7 @@ interface RunActionsProps {
 }
 
 /** Run Detail's pinned buttons. The bright one is always what the driver does next. */
-export function RunActions(props: RunActionsProps): ReactElement {
-  return (
-    <>
-      <ButtonsForStatus {...props} />
-      <TapShield key={props.run.status} />
-    </>
-  );
-}
-
-function ButtonsForStatus({ run, onAct }: RunActionsProps): ReactElement {
+export function RunActions({ run, onAct }: RunActionsProps): ReactElement {
   const navigation = useNavigation();
   switch (run.status) {
     case 'planned':
@@ -42,7 +34,7 @@ function ButtonsForStatus({ run, onAct }: RunActionsProps): ReactElement {
             onPress={() => onAct('pause')}
             className="min-w-28"
           />
-          {run.nextStop ? (
+          {run.openStops.length > 0 ? (
             <Button
               icon="navigate"
               label="Navigate"
@@ -55,13 +47,28 @@ function ButtonsForStatus({ run, onAct }: RunActionsProps): ReactElement {
         </>
       );
     default:
-      return (
-        <Button
-          variant="outline"
-          label="Back to Today"
-          onPress={() => navigation.navigate('Tabs', { screen: 'Today' }, { pop: true })}
-          className="grow"
-        />
-      );
+      return <AfterRunActions runId={run.id} />;
   }
+}
+
+function AfterRunActions({ runId }: { runId: string }): ReactElement {
+  const navigation = useNavigation();
+  const hasEmpties = useLive(useDriver().work.view, ({ van }) => van.empty.length > 0);
+  return (
+    <>
+      <Button
+        variant={hasEmpties ? 'outline' : 'primary'}
+        label="Back to Today"
+        onPress={() => navigation.navigate('Tabs', { screen: 'Today' }, { pop: true })}
+        className="grow"
+      />
+      <Button
+        variant={hasEmpties ? 'primary' : 'outline'}
+        icon="qr-code"
+        label="Unload"
+        onPress={() => navigation.navigate('Scanner', { runId, stopId: null, kind: 'unload' })}
+        className="grow"
+      />
+    </>
+  );
 }

@@ -14,30 +14,21 @@ import { useRunDetail } from '@/hooks/useRunDetail';
 import { useScrollIntoView } from '@/hooks/useScrollIntoView';
 import { FinishRunButton } from './finish-run-button';
 import { RunActions } from './run-actions';
+import { RunGone } from './run-gone';
 import { RunRefusalDialog } from './run-refusal-dialog';
 import { TrackingBanner } from './tracking-banner';
 
 export function RunDetailScreen({ route, navigation }: ScreenProps<'RunDetail'>): ReactElement {
   const { runId } = route.params;
-  const { run, van, refresh } = useRunDetail(runId);
+  const { run, nextStop, van, refresh } = useRunDetail(runId);
   const controls = useRunControls();
   const now = useNow();
-  const next = run && isUnderWay(run) ? run.nextStop : null;
+  const next = run && isUnderWay(run) ? nextStop : null;
   // At the first stop, and with none left, what matters is at the top.
   const scrollTarget = next && next.position > 1 ? next.id : undefined;
   const { scrollRef, contentRef, targetRef } = useScrollIntoView(scrollTarget);
 
-  if (!run) {
-    return (
-      <Screen title="Run">
-        <EmptyState
-          icon="calendar"
-          title="This run is no longer on your phone"
-          message="Go back for today’s runs. Past ones are in History."
-        />
-      </Screen>
-    );
-  }
+  if (!run) return <RunGone title="Run" />;
 
   const act = (action: RunAction): void => controls.act(action, runId);
   const scan = (kind: 'load' | 'unload'): void =>
@@ -74,11 +65,7 @@ export function RunDetailScreen({ route, navigation }: ScreenProps<'RunDetail'>)
           />
         )}
         <RunOverview run={run} />
-        <VanTally
-          van={van}
-          onLoad={over ? undefined : () => scan('load')}
-          onUnload={() => scan('unload')}
-        />
+        <VanTally van={van} onScan={over ? undefined : scan} />
         {run.stops.map((stop) => (
           <View
             key={stop.id}

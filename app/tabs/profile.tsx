@@ -19,7 +19,7 @@ export function ProfileScreen(): ReactElement {
     <Screen title="Profile">
       <View className="items-center gap-3 py-2">
         <Avatar name={displayName} url={avatarUrl} size="huge" />
-        <Text variant="display" className="max-w-full text-center">
+        <Text variant="display" maxFontSizeMultiplier={1.15} className="max-w-full text-center">
           {displayName}
         </Text>
       </View>

@@ -22,8 +22,17 @@ function greeting(now: Date, name: string): string {
 }
 
 export function TodayScreen({ navigation }: TabProps<'Today'>): ReactElement {
-  const { now, driverName, runs, leadRunId, downloadError, downloadedAt, online, refresh } =
-    useToday();
+  const {
+    now,
+    driverName,
+    runs,
+    leadRunId,
+    nextStopOf,
+    downloadError,
+    downloadedAt,
+    online,
+    refresh,
+  } = useToday();
   const controls = useRunControls();
   const [checking, check] = useBusy();
   const open = (runId: string): void => navigation.navigate('RunDetail', { runId });
@@ -42,7 +51,7 @@ export function TodayScreen({ navigation }: TabProps<'Today'>): ReactElement {
     <Screen title="Today" onRefresh={refresh}>
       <View>
         <Text variant="label">{longDate(now)}</Text>
-        <Text variant="display" numberOfLines={2}>
+        <Text variant="display" maxFontSizeMultiplier={1.15} numberOfLines={2}>
           {greeting(now, driverName)}
         </Text>
       </View>
@@ -76,6 +85,7 @@ export function TodayScreen({ navigation }: TabProps<'Today'>): ReactElement {
         <RunCard
           key={run.id}
           run={run}
+          nextStop={nextStopOf(run)}
           now={now}
           lead={run.id === leadRunId}
           onOpen={() => open(run.id)}

@@ -10,10 +10,12 @@ export function Destination({ stop, now }: { stop: StopView; now: Date }): React
   const { venue } = stop;
   const overdue = isOverdue(stop, now);
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row items-start gap-3">
       <Avatar name={venue.name} url={venue.avatarUrl} />
       <View className="flex-1">
-        <Text variant="heading">{venue.name}</Text>
+        <Text variant="heading" numberOfLines={2}>
+          {venue.name}
+        </Text>
         <Text variant="detail" selectable>
           {venue.address}
         </Text>

@@ -8,13 +8,14 @@ import { Text } from '@/components/ui/Text';
 import { isUnderWay } from '@/domain/work/runRules';
 import { isOverdue } from '@/domain/work/stopRules';
 import { localDate } from '@/domain/work/today';
-import type { RunView } from '@/domain/work/view';
-import { progressOf, RunProgress } from './RunProgress';
+import type { RunView, StopView } from '@/domain/work/view';
+import { missedOf, progressOf, RunProgress } from './RunProgress';
 import { RunStatusPill } from './StatusPills';
 import { WarningLine } from './WarningLine';
 
 interface RunCardProps {
   run: RunView;
+  nextStop: StopView | null;
   now: Date;
   /** Whether its button is the screen's main one. */
   lead: boolean;
@@ -22,11 +23,12 @@ interface RunCardProps {
   onStart: () => void;
 }
 
-export function RunCard({ run, now, lead, onOpen, onStart }: RunCardProps): ReactElement {
-  const { name, status, stops, plannedDeliver, plannedCollect, nextStop } = run;
+export function RunCard({ run, nextStop, now, lead, onOpen, onStart }: RunCardProps): ReactElement {
+  const { name, status, stops, plannedDeliver, plannedCollect } = run;
   const variant = lead ? 'primary' : 'outline';
   const late = status === 'cancelled' ? 0 : stops.filter((stop) => isOverdue(stop, now)).length;
   const warning = late > 0 && `${countOf(late, 'stop')} overdue`;
+  const missed = missedOf(run);
   const otherDay = run.date !== localDate(now) && longDate(run.date);
   const progress =
     isUnderWay(run) &&
@@ -58,6 +60,7 @@ export function RunCard({ run, now, lead, onOpen, onStart }: RunCardProps): Reac
           </>
         )}
         {warning && <WarningLine message={warning} />}
+        {missed && <WarningLine message={missed} />}
       </Pressable>
       {status === 'planned' && (
         <Button variant={variant} icon="play" label="Start run" onPress={onStart} />

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { longDate, timeOfDay, timeWindow } from '@/components/format';
 import { Text } from '@/components/ui/Text';
 import type { RunView } from '@/domain/work/view';
-import { progressOf, RunProgress } from './RunProgress';
+import { missedOf, progressOf, RunProgress } from './RunProgress';
 import { RunStatusPill } from './StatusPills';
+import { WarningLine } from './WarningLine';
 
 function timesOf({ date, startedAt, finishedAt }: RunView): string {
   if (!startedAt) return longDate(date);
@@ -12,6 +13,7 @@ function timesOf({ date, startedAt, finishedAt }: RunView): string {
 }
 
 export function RunOverview({ run }: { run: RunView }): ReactElement {
+  const missed = missedOf(run);
   return (
     <View className="gap-2.5">
       <View className="flex-row items-center gap-3">
@@ -22,6 +24,7 @@ export function RunOverview({ run }: { run: RunView }): ReactElement {
         <RunStatusPill status={run.status} />
       </View>
       <RunProgress run={run} />
+      {missed && <WarningLine message={missed} />}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { countOf } from '@/components/format';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { isOpen } from '@/domain/work/stopRules';
 import type { RunView } from '@/domain/work/view';
 
 const stopsDone = ({ stops, openStops }: RunView): number => stops.length - openStops.length;
@@ -8,6 +9,12 @@ const stopsDone = ({ stops, openStops }: RunView): number => stops.length - open
 /** "2 of 8 stops" */
 export function progressOf(run: RunView): string {
   return `${stopsDone(run)} of ${countOf(run.stops.length, 'stop')}`;
+}
+
+/** Skipped and problem stops count as progress, so a full bar can hide them. */
+export function missedOf({ stops }: RunView): string | null {
+  const missed = stops.filter((stop) => !isOpen(stop) && !stop.completedAt).length;
+  return missed > 0 ? `${countOf(missed, 'stop')} not completed` : null;
 }
 
 export function RunProgress({ run }: { run: RunView }): ReactElement {

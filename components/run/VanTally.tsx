@@ -7,11 +7,10 @@ import type { WorkView } from '@/domain/work/view';
 interface VanTallyProps {
   van: WorkView['van'];
   /** Leave out for a run that is over. */
-  onLoad?: () => void;
-  onUnload: () => void;
+  onScan?: (kind: 'load' | 'unload') => void;
 }
 
-export function VanTally({ van, onLoad, onUnload }: VanTallyProps): ReactElement {
+export function VanTally({ van, onScan }: VanTallyProps): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       <View accessible className="grow">
@@ -20,12 +19,18 @@ export function VanTally({ van, onLoad, onUnload }: VanTallyProps): ReactElement
           {van.full.length} full · {van.empty.length} empty
         </Text>
       </View>
-      <View className="flex-row gap-2">
-        {onLoad && (
-          <Button compact variant="outline" label="Load" onPress={onLoad} className="min-w-20" />
-        )}
-        <Button compact variant="outline" label="Unload" onPress={onUnload} />
-      </View>
+      {onScan && (
+        <View className="flex-row gap-2">
+          <Button
+            compact
+            variant="outline"
+            label="Load"
+            onPress={() => onScan('load')}
+            className="min-w-20"
+          />
+          <Button compact variant="outline" label="Unload" onPress={() => onScan('unload')} />
+        </View>
+      )}
     </View>
   );
 }

@@ -23,7 +23,7 @@ export function SyncPill({ waiting, rejected, onPress }: SyncPillProps): ReactEl
       onPress={onPress}
       className="min-h-12 justify-center active:opacity-60"
     >
-      <Pill {...look} />
+      <Pill {...look} allowFontScaling={false} />
     </Pressable>
   );
 }

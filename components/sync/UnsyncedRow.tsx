@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { timeOfDay } from '@/components/format';
 import { Button } from '@/components/ui/Button';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { UnsyncedItem } from '@/domain/unsynced';
@@ -34,13 +35,15 @@ export function UnsyncedRow({ item, onDismiss }: UnsyncedRowProps): ReactElement
         )}
       </View>
       {rejected && (
-        <Button
-          compact
-          variant="outline"
-          label="Dismiss"
-          aria-label={`Dismiss ${item.title}`}
-          onPress={onDismiss}
-        />
+        <DoubleTapGuard>
+          <Button
+            compact
+            variant="outline"
+            label="Dismiss"
+            aria-label={`Dismiss ${item.title}`}
+            onPress={onDismiss}
+          />
+        </DoubleTapGuard>
       )}
     </View>
   );

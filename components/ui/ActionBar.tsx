@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 /** A screen's main buttons, under the thumb. Give each `grow`: they stack when they don't fit. */
 export function ActionBar({ children }: { children: ReactNode }): ReactElement {
@@ -10,7 +11,7 @@ export function ActionBar({ children }: { children: ReactNode }): ReactElement {
       className="flex-row flex-wrap gap-2.5 border-t border-raised bg-bar px-4 pt-3"
       style={{ paddingBottom: insets.bottom + 12 }}
     >
-      {children}
+      <DoubleTapGuard>{children}</DoubleTapGuard>
     </View>
   );
 }

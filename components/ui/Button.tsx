@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { palette, type Colour } from '@/theme/palette';
+import { useGuardedPress } from './DoubleTapGuard';
 import { GradientFill } from './GradientFill';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -39,13 +40,14 @@ export function Button({
   className = '',
 }: ButtonProps): ReactElement {
   const { classes, colour } = variants[variant];
+  const press = useGuardedPress(onPress);
   return (
     <Pressable
       role="button"
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      {...press}
       className={`max-w-full flex-row items-center justify-center gap-1.5 overflow-hidden rounded-full px-3.5 py-2 active:opacity-70 ${compact ? 'min-h-12' : 'min-h-14'} ${disabled ? 'opacity-40' : ''} ${classes} ${className}`}
     >
       {variant === 'primary' && <GradientFill />}

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { FieldError } from './FieldError';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
-export interface Choice<Value> {
+interface Choice<Value> {
   value: Value;
   label: string;
-  icon?: IconName;
 }
 
 interface ChoiceChipsProps<Value> {
@@ -20,7 +19,7 @@ interface ChoiceChipsProps<Value> {
   error?: string | null;
 }
 
-/** One choice among a few, all in view. */
+/** One choice among a few, all in view. Choosing one moves none of them. */
 export function ChoiceChips<Value extends string | number | null>({
   label,
   hideLabel = false,
@@ -35,7 +34,6 @@ export function ChoiceChips<Value extends string | number | null>({
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
         {choices.map((choice) => {
           const chosen = choice.value === value;
-          const icon = chosen ? 'checkmark-circle' : choice.icon;
           return (
             <Pressable
               key={String(choice.value)}
@@ -43,9 +41,13 @@ export function ChoiceChips<Value extends string | number | null>({
               aria-label={choice.label}
               aria-checked={chosen}
               onPress={() => onChange(choice.value)}
-              className={`min-h-12 max-w-full flex-row items-center gap-1.5 rounded-full border px-4 py-2 active:opacity-70 ${chosen ? 'border-primary bg-primary/10' : 'border-control'}`}
+              className={`min-h-12 min-w-[48.5%] max-w-full grow flex-row items-center gap-1.5 rounded-full border px-3 py-2 active:opacity-70 ${chosen ? 'border-primary bg-primary/10' : 'border-control'}`}
             >
-              {icon && <Icon name={icon} size={18} colour={chosen ? 'primary' : 'soft'} />}
+              <Icon
+                name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
+                size={20}
+                colour={chosen ? 'primary' : 'muted'}
+              />
               <Text variant="strong" colour={chosen ? 'primary' : 'ink'} className="shrink">
                 {choice.label}
               </Text>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Overlay } from './Overlay';
 import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
@@ -40,7 +41,9 @@ export function Dialog({
           {message ? <Text colour="soft">{message}</Text> : null}
           {children}
         </ScrollArea>
-        <View className="gap-2.5 px-5">{actions}</View>
+        <View className="gap-2.5 px-5">
+          <DoubleTapGuard>{actions}</DoubleTapGuard>
+        </View>
       </View>
     </Overlay>
   );

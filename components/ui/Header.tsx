@@ -18,7 +18,7 @@ interface HeaderProps {
 
 export function Header({ title, subtitle, onBack, right }: HeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const long = title.length > LARGE_TITLE_MAX_LENGTH;
+  const long = right !== undefined && title.length > LARGE_TITLE_MAX_LENGTH;
   return (
     <View className="border-b border-raised bg-bar" style={{ paddingTop: insets.top }}>
       <View className={`min-h-[60px] flex-row items-center pr-4 ${onBack ? 'pl-1' : 'pl-4'}`}>
@@ -27,12 +27,18 @@ export function Header({ title, subtitle, onBack, right }: HeaderProps): ReactEl
         ) : (
           <Logo size={36} />
         )}
-        <View className={`flex-1 py-1 pr-2 ${onBack ? '' : 'pl-2.5'}`}>
-          <Text role="heading" variant={long ? 'action' : 'title'} numberOfLines={subtitle ? 1 : 2}>
+        <View className={`flex-1 py-1 pr-1 ${onBack ? '' : 'pl-2.5'}`}>
+          <Text
+            role="heading"
+            variant={long ? 'action' : 'title'}
+            numberOfLines={subtitle ? 1 : 2}
+            // Like the system's own bars: any larger, "Scan to deliver" would lose its last word.
+            allowFontScaling={false}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" numberOfLines={1}>
+            <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {subtitle}
             </Text>
           ) : null}

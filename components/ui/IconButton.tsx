@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import type { Colour } from '@/theme/palette';
+import { useGuardedPress } from './DoubleTapGuard';
 import { GradientFill } from './GradientFill';
 import { Icon, type IconName } from './Icon';
 
@@ -35,12 +36,13 @@ export function IconButton({
   className = '',
 }: IconButtonProps): ReactElement {
   const look = variants[variant];
+  const press = useGuardedPress(onPress);
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      {...press}
       className={`items-center justify-center overflow-hidden rounded-full active:opacity-60 ${large ? 'h-14 w-14' : 'h-12 w-12'} ${disabled ? 'opacity-40' : ''} ${look.classes} ${className}`}
     >
       {variant === 'primary' && <GradientFill />}

@@ -1,8 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { TapShield } from './TapShield';
+import { DoubleTapGuard, restGuardedButtons, useGuardedPress } from './DoubleTapGuard';
 
 interface OverlayProps {
   label: string;
@@ -14,13 +14,16 @@ interface OverlayProps {
 /** The scrim under a sheet or dialog. It keeps its child between the status bar and the keyboard. */
 export function Overlay({ label, onClose, placement, children }: OverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
+  // The tap that asks a question must not also answer it.
+  useLayoutEffect(() => restGuardedButtons(), []);
   return (
     <Modal
       aria-label={label}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS drops a present or dismiss that comes during another's animation, and then takes no touch.
+      animationType="none"
       onRequestClose={onClose}
     >
       <View className="flex-1 bg-scrim/60">
@@ -30,17 +33,18 @@ export function Overlay({ label, onClose, placement, children }: OverlayProps): 
             className={`flex-1 ${placement === 'bottom' ? 'justify-end' : 'justify-center'}`}
             style={{ paddingTop: insets.top + 24 }}
           >
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              onPress={() => onClose()}
-              className="absolute inset-0"
-            />
+            <DoubleTapGuard>
+              <Backdrop onPress={onClose} />
+            </DoubleTapGuard>
             {children}
           </View>
         </KeyboardAvoidingView>
-        <TapShield />
       </View>
     </Modal>
   );
+}
+
+function Backdrop({ onPress }: { onPress: () => void }): ReactElement {
+  const press = useGuardedPress(onPress);
+  return <Pressable aria-hidden tabIndex={-1} {...press} className="absolute inset-0" />;
 }

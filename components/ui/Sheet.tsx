@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { ScrollArea } from './ScrollArea';
@@ -45,7 +46,11 @@ export function Sheet({
         ) : (
           children
         )}
-        {actions ? <View className="gap-2.5 px-5 pt-3">{actions}</View> : null}
+        {actions ? (
+          <View className="gap-2.5 px-5 pt-3">
+            <DoubleTapGuard>{actions}</DoubleTapGuard>
+          </View>
+        ) : null}
       </View>
     </Overlay>
   );

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Colour } from '@/theme/palette';
 import { Text } from './Text';
 
 interface StatTileProps {
@@ -8,7 +7,8 @@ interface StatTileProps {
   value: string | number;
   /** Small text after the figure, such as "min". */
   unit?: string;
-  colour?: Colour;
+  /** Smaller type, so that three values with their units fit across a small phone. */
+  compact?: boolean;
   className?: string;
 }
 
@@ -17,7 +17,7 @@ export function StatTile({
   label,
   value,
   unit,
-  colour,
+  compact = false,
   className = '',
 }: StatTileProps): ReactElement {
   return (
@@ -29,9 +29,7 @@ export function StatTile({
     >
       <Text variant="label">{label}</Text>
       <View className="flex-row items-baseline gap-1">
-        <Text variant="figure" colour={colour}>
-          {value}
-        </Text>
+        <Text variant={compact ? 'title' : 'figure'}>{value}</Text>
         {unit ? <Text variant="detail">{unit}</Text> : null}
       </View>
     </View>

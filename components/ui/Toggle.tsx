@@ -8,33 +8,25 @@ interface ToggleProps {
   hint?: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 /** The whole row is the switch, since the platform's own is too small for a gloved thumb. */
-export function Toggle({
-  label,
-  hint,
-  value,
-  onChange,
-  disabled = false,
-}: ToggleProps): ReactElement {
+export function Toggle({ label, hint, value, onChange }: ToggleProps): ReactElement {
   return (
     <Pressable
       role="switch"
       aria-label={label}
       aria-checked={value}
       accessibilityHint={hint}
-      disabled={disabled}
       onPress={() => onChange(!value)}
-      className="min-h-16 flex-row items-center gap-3 rounded-3xl border border-line bg-card px-4 py-3 active:bg-raised"
+      className="min-h-16 flex-row items-center gap-3 rounded-3xl border border-line bg-card px-4 py-2 active:bg-raised"
     >
       <View className="flex-1">
         <Text variant="heading">{label}</Text>
         {hint ? <Text variant="detail">{hint}</Text> : null}
       </View>
       <View
-        className={`h-8 w-14 justify-center rounded-full border px-1 ${value ? 'items-end border-primary bg-primary' : 'items-start border-control bg-raised'} ${disabled ? 'opacity-40' : ''}`}
+        className={`h-8 w-14 justify-center rounded-full border px-1 ${value ? 'items-end border-primary bg-primary' : 'items-start border-control bg-raised'}`}
       >
         <View
           className={`h-6 w-6 items-center justify-center rounded-full ${value ? 'bg-page' : 'bg-soft'}`}

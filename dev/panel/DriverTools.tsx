@@ -56,7 +56,8 @@ export function DriverTools({
   const view = useStore(driver.work.view);
   const screen = useStore(screens);
   const side = useDairySide(id, view.activeRun?.date);
-  const situation = situationOf(view, screen, side?.kegs ?? []);
+  const position = useStore(driver.tracking.position);
+  const situation = situationOf(view, screen, side?.kegs ?? [], position);
 
   return (
     <>

@@ -26,7 +26,7 @@ export async function signInAs({ email, password }: Login): Promise<void> {
 }
 
 export async function signOut(account: Account): Promise<void> {
-  if (await account.signOut({ discardUnsynced: false })) return;
+  if (await account.signOut()) return;
   throw new Error('Some work is not synced. Restore the signal, or sign out from Profile.');
 }
 
@@ -39,7 +39,7 @@ export async function driveTo({ venue }: StopView): Promise<void> {
 }
 
 export async function resetDemo(account: Account | null): Promise<void> {
-  await account?.signOut({ discardUnsynced: true });
+  await account?.signOut(account.state.getState().driver?.outbox.unsynced.getState());
   await askDesk('reset', {});
   window.location.reload();
 }

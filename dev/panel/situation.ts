@@ -1,5 +1,7 @@
 /** Works out from the phone's own view, signal or not, what the panel should offer now. */
-import type { KegEventKind } from '@/domain/model';
+import type { Coordinates, KegEventKind } from '@/domain/model';
+import { destinationOf } from '@/domain/navigation/directions';
+import { nextToScan } from '@/domain/work/stopProgress';
 import type { RunView, ScanRow, StopView, WorkView } from '@/domain/work/view';
 import type { DairySide } from './deskTypes';
 
@@ -45,6 +47,7 @@ export function situationOf(
   view: WorkView,
   screen: ScreenInFront,
   fleet: DairySide['kegs'],
+  position: Coordinates | null,
 ): Situation {
   const runs = [...view.runs.values()];
   const shownStop = view.stops.get(screen.stopId ?? '');
@@ -54,7 +57,7 @@ export function situationOf(
     runs.find(({ status }) => status === 'paused' || status === 'planned') ??
     null;
   const atDairy = screen.kind === 'load' || screen.kind === 'unload';
-  const stop = atDairy ? null : (shownStop ?? run?.nextStop ?? null);
+  const stop = atDairy ? null : (shownStop ?? destinationOf(run?.stops ?? [], position));
 
   // The server is behind on whatever this phone has scanned and not yet sent.
   const scans = runs.flatMap((one) => [...one.dairyScans, ...one.stops.flatMap((at) => at.scans)]);
@@ -116,12 +119,7 @@ export function nextStep({ run, stop }: Situation, screen: ScreenInFront): strin
   if (screen.stopId !== stop.id) {
     return `${stop.status === 'pending' ? 'Drive there, or just' : 'You’re there. On the phone,'} open ${stop.venue.name}.`;
   }
-  const kind =
-    stop.delivered < stop.plannedDeliver
-      ? 'deliver'
-      : stop.collected < stop.plannedCollect
-        ? 'collect'
-        : null;
+  const kind = nextToScan(stop);
   if (!kind)
     return `All scanned. ${screen.name === 'Scanner' ? 'Tap Done, then confirm' : 'Confirm'} the stop.`;
   return screen.kind === kind

@@ -1,3 +1,4 @@
+import { inTransaction } from '@/server/db/transaction';
 import {
   button,
   expect,
@@ -37,7 +38,12 @@ test('check 11: a message to the dairy appears at once, and the reply arrives li
   await expect(shown(page, 'No messages yet')).toBeVisible();
   await expectAccessible(page);
 
-  await send(page, 'Running 10 minutes late');
+  // While this lock is held, the server can neither save nor acknowledge the message.
+  await inTransaction(db, async (holder) => {
+    await holder.query('SELECT FROM conversations WHERE id = $1 FOR UPDATE', [withDairy]);
+    await send(page, 'Running 10 minutes late');
+    await expect(group(page, 'From you')).toHaveText(/^Running 10 minutes late.*Sending$/);
+  });
   await expect(group(page, 'From you')).toHaveText(/^Running 10 minutes late\d+:\d\d [ap]m.*Sent$/);
   await expect(field(page, 'Message')).toBeEmpty();
   expect(await savedBodies(db, withDairy)).toEqual(['Running 10 minutes late']);

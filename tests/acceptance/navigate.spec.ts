@@ -161,6 +161,6 @@ test('Navigate says so when the dairy cancels the run on the way', async ({ page
   await expect(shown(page, 'The dairy cancelled this run')).toBeVisible();
   await expect(button(page, 'Arrived')).toHaveCount(0);
   await expectAccessible(page);
-  await button(page, 'Back to the run').click();
+  await button(page, 'Back to run').click();
   await expect(heading(page, run.name)).toBeVisible();
 });

@@ -107,6 +107,8 @@ test('double taps take one photo, which can be retaken, viewed and removed until
   await expect(shown(page, /^Taken at \d+:\d\d [ap]m$/)).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Remove photo').click();
+  await expect(heading(page, 'Remove this photo?')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Remove').click();
   await expect(shown(page, '0 of 3')).toBeVisible();
   await expectSynced(page);
@@ -174,6 +176,21 @@ test('scans made offline sync while a photo upload is stalled', async ({
   for (const keg of kegs) await expect(kegRow(page, keg)).toContainText('Synced');
   await expect(syncPill(page)).toContainText('1 pending');
   expect(await storedPhotos(server, morning.driver)).toEqual([]);
+});
+
+test('the sync sheet’s Retry is free again while a photo is still going up', async ({
+  page,
+  db,
+  server,
+}) => {
+  await reachFirstStop(page, await createMorning(db, { status: 'active' }));
+  await page.route(`${server.url}/photos`, () => undefined);
+  const [upload] = await Promise.all([page.waitForRequest(`${server.url}/photos`), addPhoto(page)]);
+
+  await syncPill(page).click();
+  await Promise.all([page.waitForResponse(`${server.url}/runs?*`), button(page, 'Retry').click()]);
+  await expect(button(page, 'Retry')).toBeEnabled();
+  expect(upload.failure(), 'the upload has not been given up').toBeNull();
 });
 
 test('a problem’s photo outlives a reload of its form, and joins the next one', async ({

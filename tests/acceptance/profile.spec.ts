@@ -25,6 +25,8 @@ test('Profile shows the driver’s details, and the next driver sees none of the
   await expectAccessible(page);
 
   await button(page, 'Sign out').click();
+  await expect(shown(page, 'Everything is synced.')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Yes, sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
   await page.reload();

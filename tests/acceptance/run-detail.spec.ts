@@ -85,9 +85,11 @@ test('finishing asks first when a stop was missed, and still offers Unload', asy
 
   await button(page, 'Finish run').click();
   await expect(page.getByRole('dialog')).toContainText(venues[1].name);
+  await expectAccessible(page);
   await button(page, 'Finish anyway').click();
 
   await expect(shown(page, 'Run finished')).toBeVisible();
+  await expect(shown(page, '1 stop not completed')).toBeVisible();
   await expect(button(page, 'Unload')).toBeVisible();
   await expect(button(page, 'Load')).toHaveCount(0);
   await expect.poll(() => runStatus(db, run)).toBe('completed');
@@ -183,6 +185,7 @@ test('a Start made offline on a cancelled run is shown as rejected until it is d
   await expectAccessible(page);
   await button(page, 'Dismiss Run started').click();
   await expect(sheet).toContainText('Everything is synced');
+  await expectAccessible(page);
   await button(page, 'Close').click();
 
   await expect(shown(page, 'The dairy cancelled this run')).toBeVisible();

@@ -70,6 +70,7 @@ test('a second run can’t start until the active one is paused', async ({ page,
 
   await button(page, 'Start run').click();
   await expect(page.getByRole('dialog')).toContainText('Another run is active');
+  await expectAccessible(page);
   await button(page, 'Go to the active run').click();
   await expect(heading(page, first.name)).toBeVisible();
   await button(page, 'Pause').click();
