@@ -60,14 +60,8 @@ export async function openAccount(
   const forget = (): Promise<unknown> =>
     Promise.allSettled([phoneCache.remove(SIGNED_IN_KEY), vault.clear()]);
 
-  async function end(
-    driver: DriverServices,
-    endedBecause: string | null,
-    discarding: readonly UnsyncedItem[] = [],
-  ): Promise<void> {
+  async function end(driver: DriverServices, endedBecause: string | null): Promise<void> {
     await driver.stop();
-    // What a full disk won't let go of waits for this driver, as it does after an expired sign-in.
-    await driver.outbox.discard(discarding).catch(() => undefined);
     await forget();
     state.setState({ driver: null, endedBecause });
   }
@@ -110,7 +104,9 @@ export async function openAccount(
         const agreed = new Set(discarding.map(({ id }) => id));
         if (unsynced.some(({ id }) => !agreed.has(id))) return false;
         await revoke(driver.profile.getState().id);
-        await end(driver, null, discarding);
+        await end(driver, null);
+        // What a full disk won't let go of waits for this driver, as after an expired sign-in.
+        await driver.outbox.discard(discarding).catch(() => undefined);
         return true;
       }),
   };
