@@ -29,8 +29,9 @@ export function countHeld(photos: readonly PhotoView[]): number {
 
 /** Only the phone asks this: a removal made in time can reach the server after the Confirm. */
 export function canRemove({ state, target }: PhotoView, stop: StopView | undefined): boolean {
+  if (target.kind === 'chat') return false;
   if (state === 'rejected') return true;
-  if (!stop) return target.kind === 'chat';
+  if (!stop) return false;
   if (!stop.completedAt) return true;
   // A problem can be written after the Confirm, and its photos are free until it is saved.
   return target.kind === 'issue' && !stop.issues.some(({ id }) => id === target.issueId);

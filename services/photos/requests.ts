@@ -43,8 +43,6 @@ export function postPhoto(
     method: 'POST',
     url: '/photos',
     data: form,
-    // Left to itself, axios calls a phone's form URL-encoded, and Android won't send it.
-    headers: { 'Content-Type': 'multipart/form-data' },
     signal,
     stallMs: PHOTO_STALL_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
