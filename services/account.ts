@@ -29,7 +29,7 @@ export interface Account {
    * Deletes what the driver was shown and agreed to lose, and nothing else. If anything more is
    * unsynced by now, it does nothing and answers false.
    */
-  signOut(discarding?: readonly UnsyncedItem[] | { discardUnsynced: boolean }): Promise<boolean>;
+  signOut(discarding?: readonly UnsyncedItem[]): Promise<boolean>;
 }
 
 type PhoneCore = Omit<DriverCore, 'driverId' | 'api' | 'cache'>;
@@ -95,14 +95,12 @@ export async function openAccount(
           return null;
         })
         .catch(explain),
-    signOut: (given = []) =>
+    signOut: (discarding = []) =>
       turn.runExclusive(async () => {
         const { driver } = state.getState();
         if (!driver) return true;
-        const unsynced = driver.outbox.unsynced.getState();
-        const discarding = 'length' in given ? given : unsynced.filter(() => given.discardUnsynced);
         const agreed = new Set(discarding.map(({ id }) => id));
-        if (unsynced.some(({ id }) => !agreed.has(id))) return false;
+        if (driver.outbox.unsynced.getState().some(({ id }) => !agreed.has(id))) return false;
         await revoke(driver.profile.getState().id);
         await end(driver, null);
         // What a full disk won't let go of waits for this driver, as after an expired sign-in.

@@ -1,5 +1,4 @@
 import type { KegEventKind, Run, Stop } from '@/domain/model';
-import { destinationOf } from '@/domain/navigation/directions';
 import { needsAttention, type UnsyncedItem } from '@/domain/unsynced';
 import type { WorkEntry } from './entries';
 import { replay, type PhoneWork } from './replay';
@@ -50,12 +49,10 @@ export function buildView(work: PhoneWork): WorkView {
     const stops = stopsOn(run.id)
       .sort((a, b) => a.sequence - b.sequence)
       .flatMap(viewStop);
-    const openStops = stops.filter(isOpen);
     return {
       ...run,
       stops,
-      openStops,
-      nextStop: destinationOf(stops, null),
+      openStops: stops.filter(isOpen),
       plannedDeliver: stops.reduce((sum, stop) => sum + stop.plannedDeliver, 0),
       plannedCollect: stops.reduce((sum, stop) => sum + stop.plannedCollect, 0),
       dairyScans: scansAt(run.id),

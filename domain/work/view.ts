@@ -59,8 +59,6 @@ export interface RunView extends Run {
   stops: StopView[];
   /** The stops that keep it from finishing. */
   openStops: StopView[];
-  /** The stop that the driver is at, or else the first not yet reached. */
-  nextStop: StopView | null;
   plannedDeliver: number;
   plannedCollect: number;
   /** Loads and unloads. */
