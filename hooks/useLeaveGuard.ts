@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-export interface LeaveGuard {
+interface LeaveGuard {
   asking: boolean;
   stay: () => void;
   leave: () => void;
@@ -12,6 +12,8 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
   usePreventRemove(unsaved, ({ data }) => setHeld(data.action));
+  // iOS can freeze if the question opens while it is still undoing a swipe back.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !unsaved }), [navigation, unsaved]);
   return {
     asking: held !== null,
     stay: () => setHeld(null),

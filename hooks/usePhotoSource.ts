@@ -6,7 +6,7 @@ import { explain } from '@/services/api/errors';
 import { useLive } from './useLive';
 import { usePhoto } from './usePhoto';
 
-export interface PhotoSource {
+interface PhotoSource {
   /** A local file. It is the thumbnail, if there is one, until the full photo has been fetched. */
   uri: string | null;
   problem: string | null;

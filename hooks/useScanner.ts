@@ -14,8 +14,6 @@ import { useLabelGate } from './useLabelGate';
 import { useSubmit } from './useSubmit';
 
 interface ScannerModel extends ScanLog {
-  /** Rises with each tap that moves the rows. */
-  edits: number;
   undoError: string | null;
   clearUndoError: () => void;
   read: (text: string) => void;
@@ -28,21 +26,19 @@ interface ScannerModel extends ScanLog {
 export function useScanner(target: ScanTarget): ScannerModel {
   const { scanner } = useDriver();
   const [log, setLog] = useState(EMPTY_SCAN_LOG);
-  const [answered, setAnswered] = useState(0);
   const [, runOffer] = useBusy();
-  const { submit, attempts, error, clearError } = useSubmit();
+  const { submit, error, clearError } = useSubmit();
 
   // Scans overlap freely: one that waits for the server's opinion does not hold up the next.
   async function scan(text: string, source: CodeSource): Promise<ScanResult> {
     const result = await scanner.scan(target, text, source);
-    setLog((before) => logScan(before, { ...result, target }));
+    setLog((before) => logScan(before, { ...result, target, typed: source === 'typed' }));
     return result;
   }
   const read = useLabelGate((text) => void scan(text, 'camera'));
 
   function loadAndDeliver({ keg, target: wanted }: RefusedScan): void {
     if (!keg) return;
-    setAnswered((count) => count + 1);
     runOffer(async () => {
       const result = await scanner.loadAndDeliver(wanted, keg);
       setLog((before) => logScan(before, { ...result, target: wanted }));
@@ -50,7 +46,6 @@ export function useScanner(target: ScanTarget): ScannerModel {
   }
 
   function dismiss(refused: RefusedScan): void {
-    setAnswered((count) => count + 1);
     setLog((before) => dismissScan(before, refused));
   }
 
@@ -60,7 +55,6 @@ export function useScanner(target: ScanTarget): ScannerModel {
 
   return {
     ...log,
-    edits: answered + attempts,
     undoError: error,
     clearUndoError: clearError,
     read,

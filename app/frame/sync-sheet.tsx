@@ -34,7 +34,7 @@ export function SyncSheet({ onClose }: { onClose: () => void }): ReactElement {
   );
 
   return (
-    <Sheet visible title="Sync" scroll={false} onClose={onClose} actions={actions}>
+    <Sheet title="Sync" scroll={false} onClose={onClose} actions={actions}>
       <SectionList
         tabIndex={0}
         style={{ flexGrow: 0 }}

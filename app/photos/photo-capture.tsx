@@ -8,7 +8,6 @@ import { Viewfinder } from '@/components/photos/Viewfinder';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loading } from '@/components/ui/Loading';
-import { PermissionPrompt } from '@/components/ui/PermissionPrompt';
 import { PHOTO_TITLES } from '@/domain/photos/target';
 import { useCameraAccess } from '@/hooks/useCameraAccess';
 import { usePhotoCapture } from '@/hooks/usePhotoCapture';
@@ -28,15 +27,23 @@ export function PhotoCaptureScreen({
   const { previewUri, busy, problem, shoot, retake, keep } = usePhotoCapture(target, close);
 
   if (access.state === 'denied') {
+    const where = access.canAsk ? 'here, or in your phone’s settings' : 'in your phone’s settings';
     return (
       <Screen title={title}>
-        <PermissionPrompt
+        <EmptyState
           icon="camera-outline"
           title="Turn on the camera"
-          message="Kegaroo needs the camera to take photos. Allow it in your phone’s settings, then come back here."
-          ask={access.canAsk ? { label: 'Allow camera', onPress: access.ask } : undefined}
-          onOpenSettings={access.openSettings}
-        />
+          message={`Kegaroo needs the camera to take photos. Allow it ${where}.`}
+        >
+          {access.canAsk && <Button compact label="Allow camera" onPress={access.ask} />}
+          <Button
+            compact
+            variant={access.canAsk ? 'outline' : 'primary'}
+            icon="settings"
+            label="Open settings"
+            onPress={access.openSettings}
+          />
+        </EmptyState>
       </Screen>
     );
   }

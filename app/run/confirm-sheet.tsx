@@ -53,7 +53,7 @@ export function ConfirmSheet({
   );
 
   return (
-    <Sheet visible title="Confirm this stop" onClose={onClose} actions={actions}>
+    <Sheet title="Confirm this stop" onClose={onClose} actions={actions}>
       {!typing && <CountSummary tallies={talliesOf(stop)} />}
       {form.needsNote && (
         <TextField

@@ -2,12 +2,12 @@ import { useEffect, type ReactElement } from 'react';
 import { Screen } from '@/app/frame/screen';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { IssuePhotos } from '@/app/photos/issue-photos';
-import { DiscardDialog } from '@/components/stop/DiscardDialog';
 import { KegPicker } from '@/components/stop/KegPicker';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
@@ -95,7 +95,9 @@ export function LogProblemScreen({ navigation, route }: ScreenProps<'LogProblem'
           onChange={(keepOpen) => change({ keepOpen })}
         />
       )}
-      <IssuePhotos stopId={stopId} issueId={issueId} editable />
+      <Card>
+        <IssuePhotos stopId={stopId} issueId={issueId} editable />
+      </Card>
       {!skip && scannedText === undefined && (
         <KegPicker
           stop={stop}

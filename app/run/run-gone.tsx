@@ -9,7 +9,11 @@ export function RunGone({ title }: { title: string }): ReactElement {
   const navigation = useNavigation();
   return (
     <Screen title={title}>
-      <EmptyState icon="calendar" title="This run is no longer on your list">
+      <EmptyState
+        icon="calendar"
+        title="This run is no longer on your phone"
+        message="Past runs are in History."
+      >
         <Button
           label="Back to Today"
           onPress={() => navigation.dispatch(StackActions.popToTop())}

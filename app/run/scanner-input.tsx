@@ -43,7 +43,7 @@ export function ScannerInput({
             <Banner
               icon="videocam-off"
               message="Camera access is off. Turn it on to scan."
-              action={{ label: 'Open settings', onPress: camera.openSettings }}
+              action={{ label: 'Settings', onPress: camera.openSettings }}
             />
           )}
           {camera.state === 'failed' && !keyboardOpen && (

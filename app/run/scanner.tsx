@@ -5,10 +5,9 @@ import { CodeField } from '@/components/scan/CodeField';
 import { RefusedCard } from '@/components/scan/RefusedCard';
 import { ScanList } from '@/components/scan/ScanList';
 import { ScanTally } from '@/components/scan/ScanTally';
-import { DiscardDialog } from '@/components/stop/DiscardDialog';
 import { NotSavedDialog } from '@/components/stop/NotSavedDialog';
 import { Button } from '@/components/ui/Button';
-import { TapShield } from '@/components/ui/TapShield';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { useDriver } from '@/contexts/DriverContext';
 import { codeOf, type RefusedScan } from '@/domain/work/scanLog';
 import { scanProgress } from '@/domain/work/scanProgress';
@@ -73,43 +72,41 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
   );
 
   return (
-    <>
-      <Screen
-        title={title}
-        subtitle={progress.place}
-        body="fixed"
-        offlineBanner={false}
-        actions={actions}
-      >
-        <ScannerInput
-          camera={camera}
-          latest={scanner.latest}
-          codeField={typing ? <CodeField {...entry} autoFocus={choseTyping} /> : null}
-          onRead={scanner.read}
-        />
-        <ScanTally
-          kind={kind}
-          scanned={progress.scanned}
-          expected={progress.expected}
-          van={stopId ? undefined : { full: view.van.full.length, empty: view.van.empty.length }}
-        />
-        <ScanList
-          rows={progress.rows}
-          latest={scanner.latest}
-          onUndo={scanner.undo}
-          refusals={scanner.refused.map((scan) => (
-            <RefusedCard
-              key={codeOf(scan)}
-              scan={scan}
-              isLatest={scan === scanner.latest}
-              problemLogged={issues.some(({ scannedText }) => scannedText === codeOf(scan))}
-              onOffer={() => takeOffer(scan)}
-              onDismiss={() => scanner.dismiss(scan)}
-            />
-          ))}
-        />
-      </Screen>
-      <TapShield key={`${kind} ${choseTyping} ${scanner.edits}`} />
+    <Screen
+      title={title}
+      subtitle={progress.place}
+      body="fixed"
+      offlineBanner={false}
+      actions={actions}
+    >
+      <ScannerInput
+        camera={camera}
+        latest={scanner.latest}
+        codeField={typing ? <CodeField {...entry} autoFocus={choseTyping} /> : null}
+        onRead={scanner.read}
+      />
+      <ScanTally
+        kind={kind}
+        scanned={progress.scanned}
+        expected={progress.expected}
+        van={stopId ? undefined : { full: view.van.full.length, empty: view.van.empty.length }}
+      />
+      <ScanList
+        rows={progress.rows}
+        latest={scanner.latest}
+        onUndo={scanner.undo}
+        refusals={scanner.refused.map((scan) => (
+          <RefusedCard
+            key={codeOf(scan)}
+            scan={scan}
+            isLatest={scan === scanner.latest}
+            problemLogged={issues.some(({ scannedText }) => scannedText === codeOf(scan))}
+            onOffer={() => takeOffer(scan)}
+            onDismiss={() => scanner.dismiss(scan)}
+          />
+        ))}
+      />
+
       <NotSavedDialog reason={scanner.undoError} onClose={scanner.clearUndoError} />
       <DiscardDialog
         visible={guard.asking}
@@ -118,6 +115,6 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
         onKeep={guard.stay}
         onDiscard={guard.leave}
       />
-    </>
+    </Screen>
   );
 }

@@ -28,8 +28,8 @@ export function StopActions({
   const next: Record<StopStatus, ButtonProps> = {
     pending: { label: 'Arrived', icon: 'location', onPress: onArrive },
     arrived: { label: 'Confirm stop', icon: 'checkmark', onPress: onConfirm },
-    problem: { label: 'Return to stop', onPress: onArrive },
-    skipped: { label: 'Return to stop', onPress: onArrive },
+    problem: { label: 'Reopen stop', icon: 'refresh', onPress: onArrive },
+    skipped: { label: 'Reopen stop', icon: 'refresh', onPress: onArrive },
     completed: { label: 'Back to run', icon: 'list', onPress: onBackToRun },
   };
 

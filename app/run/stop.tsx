@@ -13,10 +13,9 @@ import { ScannedKegs } from '@/components/stop/ScannedKegs';
 import { StopNotices } from '@/components/stop/StopNotices';
 import { VenueHeading } from '@/components/stop/VenueHeading';
 import { Button } from '@/components/ui/Button';
-import { TapShield } from '@/components/ui/TapShield';
 import { Toggle } from '@/components/ui/Toggle';
 import { useDriver } from '@/contexts/DriverContext';
-import { talliesOf, type Tally } from '@/domain/work/stopProgress';
+import { nextToScan, talliesOf, type Tally } from '@/domain/work/stopProgress';
 import type { RunView, StopView } from '@/domain/work/view';
 import { useConversationWith } from '@/hooks/useConversationWith';
 import { useNow } from '@/hooks/useNow';
@@ -43,7 +42,7 @@ function StopWork({ stop, run, navigation }: StopWorkProps): ReactElement {
   const now = useNow();
   const conversationId = useConversationWith(stop.venue.contactId);
   const [{ silent }, changeDraft] = useStopDraft(stop);
-  const { submit, attempts, error, clearError } = useSubmit();
+  const { submit, error, clearError } = useSubmit();
   const [confirming, setConfirming] = useState(false);
 
   const { id: stopId, runId } = stop;
@@ -73,70 +72,64 @@ function StopWork({ stop, run, navigation }: StopWorkProps): ReactElement {
   );
 
   return (
-    <>
-      <Screen
-        title={`Stop ${stop.position} of ${run.stops.length}`}
-        onRefresh={work.retryNow}
-        actions={actions}
-      >
-        <VenueHeading stop={stop} now={now} />
-        <StopNotices
-          stop={stop}
-          run={run}
-          now={now}
-          onLogOverdue={() => navigation.navigate('LogProblem', { stopId, type: 'overdue' })}
+    <Screen
+      title={`Stop ${stop.position} of ${run.stops.length}`}
+      onRefresh={work.retryNow}
+      actions={actions}
+    >
+      <VenueHeading stop={stop} now={now} />
+      <StopNotices
+        stop={stop}
+        run={run}
+        now={now}
+        onLogOverdue={() => navigation.navigate('LogProblem', { stopId, type: 'overdue' })}
+      />
+      {stop.contact && (
+        <ContactRow
+          contact={stop.contact}
+          onMessage={
+            conversationId ? () => navigation.navigate('Thread', { conversationId }) : undefined
+          }
         />
-        {stop.contact && (
-          <ContactRow
-            contact={stop.contact}
-            onMessage={
-              conversationId ? () => navigation.navigate('Thread', { conversationId }) : undefined
-            }
-          />
-        )}
-        <ConfirmedCard stop={stop} />
-        <View className="flex-row gap-2.5">
-          {tallies.map((tally) => (
-            <CountCard
-              key={tally.kind}
-              {...tally}
-              onScan={canScan ? () => scan(tally.kind) : undefined}
-            />
-          ))}
-        </View>
-        <PickupPhotos stop={stop} />
-        {active && !stop.completedAt && (
-          <Toggle
-            label="Silent delivery"
-            hint="The venue gets no notice"
-            value={silent}
-            onChange={(on) => changeDraft({ silent: on })}
-          />
-        )}
-        {tallies.map(({ kind }) => (
-          <ScannedKegs
-            key={kind}
-            kind={kind}
-            scans={stop.scans}
-            onUndo={active ? undo : undefined}
+      )}
+      <ConfirmedCard stop={stop} />
+      <View className="flex-row gap-2.5">
+        {tallies.map((tally) => (
+          <CountCard
+            key={tally.kind}
+            {...tally}
+            isNext={stop.status === 'arrived' && canScan && tally.kind === nextToScan(stop)}
+            onScan={canScan ? () => scan(tally.kind) : undefined}
           />
         ))}
-        {stop.issues.map((issue) => (
-          <IssueCard key={issue.id} issue={issue}>
-            <IssuePhotos stopId={stopId} issueId={issue.id} editable={false} />
-          </IssueCard>
-        ))}
-        {active && stop.status === 'pending' && (
-          <Button
-            compact
-            variant="outline"
-            icon="play-skip-forward"
-            label="Skip stop"
-            onPress={() => navigation.navigate('LogProblem', { stopId, skip: true })}
-          />
-        )}
-      </Screen>
-      <TapShield key={`${run.status} ${stop.status} ${silent} ${attempts}`} />
+      </View>
+      <PickupPhotos stop={stop} />
+      {active && !stop.completedAt && (
+        <Toggle
+          label="Silent delivery"
+          hint="The venue gets no notice"
+          value={silent}
+          onChange={(on) => changeDraft({ silent: on })}
+        />
+      )}
+      {tallies.map(({ kind }) => (
+        <ScannedKegs key={kind} kind={kind} scans={stop.scans} onUndo={active ? undo : undefined} />
+      ))}
+      {stop.issues.map((issue) => (
+        <IssueCard key={issue.id} issue={issue}>
+          <IssuePhotos stopId={stopId} issueId={issue.id} editable={false} />
+        </IssueCard>
+      ))}
+      {active && stop.status === 'pending' && (
+        <Button
+          compact
+          variant="outline"
+          icon="play-skip-forward"
+          label="Skip stop"
+          onPress={() => navigation.navigate('LogProblem', { stopId, skip: true })}
+        />
+      )}
+
       <NotSavedDialog reason={error} onClose={clearError} />
       {confirming && (
         <ConfirmSheet
@@ -146,6 +139,6 @@ function StopWork({ stop, run, navigation }: StopWorkProps): ReactElement {
           onClose={() => setConfirming(false)}
         />
       )}
-    </>
+    </Screen>
   );
 }

@@ -16,7 +16,7 @@ export function AimFrame({ result }: { result: ScanResult | null }): ReactElemen
   const border = result && result !== faded ? resultLook(result).frame : 'border-ink/70';
   return (
     <View className="flex-1 items-center justify-center">
-      <View className={`aspect-square max-h-64 flex-1 rounded-[28px] border-4 ${border}`} />
+      <View className={`aspect-square max-h-52 flex-1 rounded-[28px] border-4 ${border}`} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { codeOf, type LoggedScan } from '@/domain/work/scanLog';
+import { codeOf, isRepeat, type LoggedScan } from '@/domain/work/scanLog';
 import { SCAN_VERBS } from '@/domain/work/wording';
 import { resultLook } from './looks';
 
@@ -37,9 +37,12 @@ export function ResultStrip({ result, hint }: ResultStripProps): ReactElement {
           <Text variant="action" colour="page">
             {result.refusal.message}
           </Text>
-          <Text variant="tag" colour="page" numberOfLines={1}>
-            {codeOf(result)}
-          </Text>
+          {/* Any other refusal has its code on a card below. */}
+          {isRepeat(result) && (
+            <Text variant="tag" colour="page" numberOfLines={1}>
+              {codeOf(result)}
+            </Text>
+          )}
         </View>
       )}
     </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { SyncStatePill } from '@/components/ui/SyncStatePill';
 import { Text } from '@/components/ui/Text';
@@ -36,13 +37,15 @@ export function ScanLine({ scan, onUndo }: ScanLineProps): ReactElement {
         </View>
         <SyncStatePill state={syncState} />
         {canUndo && onUndo && (
-          <IconButton
-            icon="arrow-undo"
-            colour="soft"
-            label={`Undo ${code}`}
-            onPress={() => onUndo(id)}
-            className="-mr-2"
-          />
+          <DoubleTapGuard>
+            <IconButton
+              icon="arrow-undo"
+              colour="soft"
+              label={`Undo ${code}`}
+              onPress={() => onUndo(id)}
+              className="-mr-2"
+            />
+          </DoubleTapGuard>
         )}
       </View>
       {!counted && (

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Text } from '@/components/ui/Text';
 import type { ScanResult } from '@/domain/work/scanResult';
 import type { ScanRow } from '@/domain/work/view';
@@ -38,7 +39,7 @@ export function ScanList({ rows, latest, refusals, onUndo }: ScanListProps): Rea
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="px-4 pb-3"
     >
-      {refusals}
+      <DoubleTapGuard>{refusals}</DoubleTapGuard>
       {rows.slice(0, drawn.count).map((scan) => (
         <View key={scan.id} className="border-b border-raised">
           <ScanLine scan={scan} onUndo={onUndo} />

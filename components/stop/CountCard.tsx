@@ -9,18 +9,25 @@ import type { Tally } from '@/domain/work/stopProgress';
 import { SCAN_VERBS } from '@/domain/work/wording';
 
 interface CountCardProps extends Tally {
+  isNext: boolean;
   onScan?: () => void;
 }
 
-export function CountCard({ kind, scanned, expected, onScan }: CountCardProps): ReactElement {
+export function CountCard({
+  kind,
+  scanned,
+  expected,
+  isNext,
+  onScan,
+}: CountCardProps): ReactElement {
   const { name, icon, colour } = kindLooks[kind];
   return (
     <View
       role="group"
       aria-label={name}
-      className="flex-1 rounded-3xl border border-line bg-card p-1"
+      className={`flex-1 rounded-3xl border bg-card p-1 ${isNext ? 'border-primary/70' : 'border-line'}`}
     >
-      <View className="gap-1 p-3">
+      <View className="gap-0.5 px-3 py-2.5">
         <View className="flex-row items-center justify-between">
           <Text variant="label">{name}</Text>
           <Icon name={icon} colour={colour} />

@@ -23,7 +23,7 @@ export function CountSummary({ tallies }: { tallies: Tally[] }): ReactElement {
             <View className="flex-1">
               <Text variant="strong">{name}</Text>
               <Text variant="detail">
-                {tally.expected} expected · {tally.scanned} scanned
+                {tally.expected}&nbsp;expected · {tally.scanned}&nbsp;scanned
               </Text>
             </View>
             <Pill {...verdict(tally)} />

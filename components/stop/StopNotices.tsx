@@ -33,7 +33,7 @@ export function StopNotices({ stop, run, now, onLogOverdue }: StopNoticesProps):
         />
       )}
       {active && (stop.status === 'problem' || stop.status === 'skipped') && (
-        <Banner tone="neutral" message="You can return to this stop until you finish the run." />
+        <Banner tone="neutral" message="You can reopen this stop until you finish the run." />
       )}
       {uncounted > 0 && (
         <Banner

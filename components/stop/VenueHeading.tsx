@@ -13,7 +13,7 @@ export function VenueHeading({ stop, now }: { stop: StopView; now: Date }): Reac
     <View className="flex-row items-start gap-3">
       <Avatar size="large" name={venue.name} url={venue.avatarUrl} />
       <View className="flex-1">
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.15}>
           {venue.name}
         </Text>
         <Text variant="detail">{venue.address}</Text>

@@ -31,7 +31,11 @@ export function ChoiceChips<Value extends string | number | null>({
   return (
     <View className="gap-2">
       {!hideLabel && <Text variant="label">{label}</Text>}
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      <View
+        role="radiogroup"
+        aria-label={label}
+        className="flex-row flex-wrap justify-between gap-2"
+      >
         {choices.map((choice) => {
           const chosen = choice.value === value;
           return (
@@ -41,7 +45,7 @@ export function ChoiceChips<Value extends string | number | null>({
               aria-label={choice.label}
               aria-checked={chosen}
               onPress={() => onChange(choice.value)}
-              className={`min-h-12 min-w-[48.5%] max-w-full grow flex-row items-center gap-1.5 rounded-full border px-3 py-2 active:opacity-70 ${chosen ? 'border-primary bg-primary/10' : 'border-control'}`}
+              className={`min-h-12 min-w-[48.5%] max-w-full flex-row items-center gap-1.5 rounded-full border px-3 py-2 active:opacity-70 ${chosen ? 'border-primary bg-primary/10' : 'border-control'}`}
             >
               <Icon
                 name={chosen ? 'checkmark-circle' : 'ellipse-outline'}

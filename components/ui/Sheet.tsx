@@ -8,7 +8,6 @@ import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 
 interface SheetProps {
-  visible: boolean;
   title: string;
   /** Called by the close button, the scrim and Android's back button. */
   onClose: () => void;
@@ -20,15 +19,13 @@ interface SheetProps {
 }
 
 export function Sheet({
-  visible,
   title,
   onClose,
   actions,
   scroll = true,
   children,
-}: SheetProps): ReactElement | null {
+}: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
   return (
     <Overlay label={title} onClose={onClose} placement="bottom">
       <View

@@ -20,7 +20,7 @@ const variants = {
   },
 } satisfies Record<string, { classes: string; colour: Colour; maxScale: number }>;
 
-export interface TextProps extends Omit<NativeTextProps, 'style'> {
+interface TextProps extends Omit<NativeTextProps, 'style'> {
   variant?: keyof typeof variants;
   colour?: Colour;
 }

@@ -6,7 +6,7 @@ import type { WorkDraft } from '@/domain/work/records';
 import { settle } from '@/server/work/settle';
 
 /** Writes down what a driver does on a run, with a clock of its own, as their phone would. */
-export interface Logbook {
+interface Logbook {
   add(draft: WorkDraft): void;
   scan(kind: KegEventKind, kegs: { id: string }[], at?: Coordinates & { stopId: string }): void;
   wait(minutes: number): void;

@@ -15,7 +15,7 @@ export interface ScreenInFront {
   kind?: KegEventKind;
 }
 
-export interface LabelRow {
+interface LabelRow {
   kind: KegEventKind;
   labels: { code: string; scanned: boolean }[];
 }

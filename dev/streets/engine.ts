@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { engineConfig } from './engineConfig';
 
-export interface Engine {
+interface Engine {
   route(request: object): Promise<unknown>;
 }
 

@@ -1,7 +1,7 @@
 /** What the Scanner has to tell the driver. Accepted scans are records; refusals live only here. */
 import type { ScanResult, ScanTarget } from './scanResult';
 
-export type LoggedScan = ScanResult & { target: ScanTarget };
+export type LoggedScan = ScanResult & { target: ScanTarget; typed?: boolean };
 export type RefusedScan = Extract<LoggedScan, { accepted: false }>;
 
 export interface ScanLog {
@@ -21,8 +21,13 @@ export function isRepeat(result: ScanResult): boolean {
   return !result.accepted && result.refusal.error === 'already_scanned';
 }
 
+/** A typed code that names no keg stays in the field, so the next one typed is its correction. */
+function replaces(scan: LoggedScan, earlier: RefusedScan): boolean {
+  return codeOf(earlier) === codeOf(scan) || Boolean(scan.typed && earlier.typed && !earlier.keg);
+}
+
 export function logScan({ refused }: ScanLog, scan: LoggedScan): ScanLog {
-  const others = refused.filter((earlier) => codeOf(earlier) !== codeOf(scan));
+  const others = refused.filter((earlier) => !replaces(scan, earlier));
   return { latest: scan, refused: scan.accepted || isRepeat(scan) ? others : [scan, ...others] };
 }
 

@@ -99,6 +99,7 @@ test('double taps take one photo, which can be retaken, viewed and removed until
   await button(page, 'Take photo').click();
   await expect(heading(page, 'Check your photo')).toBeVisible();
   await expectAccessible(page);
+  await button(page, 'Use photo').click({ trial: true });
   await button(page, 'Use photo').evaluate((use: HTMLElement) => [use.click(), use.click()]);
 
   await button(page, 'Pickup photo 1, Uploaded').click();

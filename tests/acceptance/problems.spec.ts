@@ -122,7 +122,7 @@ test('a stop is skipped with a reason, and can be returned to', async ({ page, d
   expect(await onRecord(db, stop)).toMatchObject([{ status: 'skipped', type: 'closed' }]);
 
   await openStop(page, stop);
-  await button(page, 'Return to stop').click();
+  await button(page, 'Reopen stop').click();
   await scanStop(page, camera, stop);
   await confirmStop(page);
   await expectSynced(page);

@@ -87,13 +87,11 @@ test('check 5: the same label again is "Already scanned", and the count holds', 
   expect(await trailOf(db, keg)).toEqual(['deliver']);
 });
 
-for (const link of ['online', 'offline']) {
-  test(`check 6: a keg of another venue is refused, with "Log problem" (${link})`, async ({
-    page,
-    db,
-    camera,
-    signal,
-  }) => {
+for (const [link, title] of Object.entries({
+  online: 'check 6: collecting a keg of another venue is refused, with "Log problem"',
+  offline: 'a keg of another venue is refused with no signal too',
+})) {
+  test(title, async ({ page, db, camera, signal }) => {
     const morning = await createMorning(db, { status: 'active' });
     const [elsewhere] = await createVenues(db, morning.dairy, 1);
     const [stray] = await createKegs(db, morning.dairy, 1, { venue: elsewhere });

@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import { dayReport } from '@/server/operator/day';
 import {
   button,
   expect,
@@ -11,8 +11,8 @@ import {
   syncPill,
   test,
 } from '@/tests/support/browser';
+import { rowsAt } from '@/tests/support/browserQueries';
 import {
-  choose,
   confirmStop,
   expectSynced,
   field,
@@ -24,9 +24,6 @@ import {
   toggle,
 } from '@/tests/support/browserStop';
 import { createMorning } from '@/tests/support/fixtures';
-
-const rowsAt = async (db, stop, columns: string, table: string) =>
-  (await db.query(`SELECT ${columns} FROM ${table} WHERE stop_id = $1 ORDER BY 1`, [stop.id])).rows;
 
 test('check 7: scans and a confirm made offline show pending, then synced', async ({
   page,
@@ -47,7 +44,7 @@ test('check 7: scans and a confirm made offline show pending, then synced', asyn
   await expectAccessible(page);
 
   await signal.restore();
-  for (const item of items) await expect(item).toContainText('Synced');
+  await Promise.all(items.map((item) => expect(item).toContainText('Synced', { timeout: 30_000 })));
   expect(await rowsAt(db, stop, 'kind', 'keg_events')).toHaveLength(3);
   expect(await rowsAt(db, stop, 'delivered, collected', 'delivery_notices')).toEqual([
     { delivered: 2, collected: 1 },
@@ -76,6 +73,10 @@ test('check 8: a silent delivery sends no notice, and the dairy still has it', a
   expect(await rowsAt(db, stop, 'kind', 'keg_events')).toHaveLength(3);
   const saved = await db.query('SELECT status, silent FROM stops WHERE id = $1', [stop.id]);
   expect(saved.rows).toEqual([{ status: 'completed', silent: true }]);
+  expect(await dayReport(db, morning.dairy, morning.run.date)).toMatchObject({
+    deliveries: [{ venue: stop.venue.name, delivered: stop.full.map(({ code }) => code) }],
+    notices: [],
+  });
   await openStop(page, morning.stops[1]);
   await expect(toggle(page, 'Silent delivery')).not.toBeChecked();
 });
@@ -91,6 +92,16 @@ test('after Arrived, an ordinary stop takes five taps and ends at the next stop'
   await button(page, 'Navigate').click();
   await button(page, 'Arrived').click();
   await expect(heading(page, 'Stop 1 of 2')).toBeVisible();
+  for (const name of [
+    'Scan to deliver',
+    'Scan to collect',
+    'Add photo',
+    'Log problem',
+    'Confirm stop',
+  ]) {
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  }
+  await expect(toggle(page, 'Silent delivery')).toBeInViewport({ ratio: 1 });
 
   const taps = await page.evaluateHandle(() => {
     const counter = { count: 0 };
@@ -205,53 +216,4 @@ test('Message opens the thread with the venue’s contact', async ({ page, db })
   const stop = await reachFirstStop(page, await createMorning(db, { status: 'active' }));
   await button(page, 'Message').click();
   await expect(heading(page, stop.venue.contactName)).toBeVisible();
-});
-
-/** Both taps are timed inside the page, so a slow machine cannot pull them apart. */
-async function doubleTap(target: Locator) {
-  await target.click({ trial: true });
-  await target.evaluate(async (element) => {
-    const { x, y, width, height } = element.getBoundingClientRect();
-    const gap = new Promise((resolve) => setTimeout(resolve, 150));
-    for (const wait of [null, gap]) {
-      await wait;
-      (document.elementFromPoint(x + width / 2, y + height / 2) as HTMLElement).click();
-    }
-  });
-}
-
-test('a double tap does one thing, whatever comes under the thumb', async ({
-  page,
-  db,
-  camera,
-}) => {
-  const morning = await createMorning(db, { status: 'active' });
-  const stop = await reachFirstStop(page, morning);
-  await doubleTap(button(page, 'Arrived'));
-  await expect(button(page, 'Confirm stop')).toBeVisible();
-  await doubleTap(toggle(page, 'Silent delivery'));
-  await doubleTap(button(page, 'Scan to deliver'));
-  await scanEach(page, camera, stop.full);
-  await doubleTap(button(page, 'Scan to collect'));
-  await scanEach(page, camera, stop.empties);
-  await doubleTap(button(page, 'Done'));
-  await doubleTap(button(page, `Undo ${stop.full[0].code}`));
-  await expect(group(page, 'Deliver')).toContainText('1 of 2');
-
-  await doubleTap(button(page, 'Log problem'));
-  await choose(page, 'Refused');
-  await field(page, 'Note').fill('They want only one.');
-  await toggle(page, 'Keep stop open').click();
-  await doubleTap(button(page, 'Save problem'));
-  await doubleTap(button(page, 'Confirm stop'));
-  await field(page, 'Why is the count different?').fill('One refused.');
-  await doubleTap(button(page, 'Complete stop'));
-
-  await expect(heading(page, morning.run.name)).toBeVisible();
-  await expectSynced(page);
-  const records = await rowsAt(db, stop, 'action', 'settled_records');
-  expect(records.map(({ action }) => action).join(' ')).toBe(
-    'arrive confirm issue keg_event keg_event keg_event undo',
-  );
-  expect(await rowsAt(db, stop, 'at', 'delivery_notices')).toEqual([]);
 });

@@ -37,3 +37,13 @@ test('dismissing one refusal leaves the others', () => {
   expect(dismissScan(logOf(first, second), first)).toEqual({ latest: second, refused: [second] });
   expect(dismissScan(logOf(first, second), second)).toEqual({ latest: null, refused: [first] });
 });
+
+test('a mistyped code goes when the next one is typed, and an unknown label stays', () => {
+  const typed = (scan) => ({ ...scan, typed: true });
+  const log = logOf(
+    refused('A', 'unknown_keg'),
+    typed(refused('B9', 'unknown_keg')),
+    typed(accepted('B')),
+  );
+  expect(log.refused.map(codeOf)).toEqual(['A']);
+});

@@ -4,6 +4,7 @@ import {
   group,
   kegRow,
   reachFirstStop,
+  refusalOf,
   scanEach,
   toggle,
   typeCode,
@@ -47,6 +48,7 @@ test('a mistyped code stays to be corrected', async ({ page, db, camera }) => {
   await button(page, 'Add keg').click();
   await expect(shown(page, `${first.code} delivered`)).toBeVisible();
 
+  await expect(refusalOf(page, { code: `${first.code}9` })).toHaveCount(0);
   await button(page, 'Camera').click();
   await scanEach(page, camera, [second]);
 });
@@ -58,6 +60,8 @@ test('a code typed but not added is not dropped without a question', async ({ pa
   await field(page, 'Keg code').fill(stop.full[0].code);
 
   await button(page, 'Done').click();
+  await expect(shown(page, 'Discard this code?')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Keep editing').click();
   await button(page, 'Add keg').click();
   await button(page, 'Done').click();
@@ -80,7 +84,7 @@ test('with the camera refused, codes are typed, and it works on return from sett
   await expect(kegRow(page, first)).toBeVisible();
   await expectAccessible(page);
 
-  await button(page, 'Open settings').click();
+  await button(page, 'Settings').click();
   await expect(shown(page, 'this opens Settings')).toBeVisible();
   await camera.showLabel(second.code);
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
@@ -98,6 +102,7 @@ test('with no working camera, codes are typed until it starts', async ({ page, d
   });
   await button(page, 'Scan to deliver').click();
   await expect(shown(page, 'The camera did not start')).toBeVisible();
+  await expectAccessible(page);
   await typeCode(page, first.code);
   await expect(kegRow(page, first)).toBeVisible();
 
