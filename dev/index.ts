@@ -5,6 +5,7 @@ import { navigationRef } from '@/app/navigation/navigation-ref';
 import { createApp } from '@/app/root';
 import { launch } from '@/contexts/launch';
 import { createPortableDevice } from '@/services/device/expo/portableDevice';
+import { openBrowserDatabase } from './browserDatabase';
 import { installCanvasCamera } from './camera/canvasCamera';
 import { installQrDecoder } from './camera/qrDecoder';
 import { readPageSettings } from './pageSettings';
@@ -25,6 +26,7 @@ window.kegarooCamera = camera;
 
 const device = {
   ...createPortableDevice(apiUrl),
+  openDatabase: openBrowserDatabase,
   secrets,
   openSettings,
   photos: photoDevice,

@@ -115,3 +115,15 @@ test('a second window says why it can’t open, and opens once the first is clos
   await button(second, 'Try again').click();
   await expect(heading(second, 'Today')).toBeVisible();
 });
+
+test('a first launch that was cut short does not spoil the next', async ({ page, db }) => {
+  await page.goto('/not-the-app');
+  await page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
+    await pool.getFileHandle('first-of-several', { create: true });
+  });
+  await page.goto('/');
+  await signIn(page, (await createMorning(db)).driver);
+  await expect(button(page, 'Start run')).toBeVisible();
+});
