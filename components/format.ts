@@ -1,5 +1,6 @@
 /** How times and counts read on screen. Times are in the phone's own zone. */
 import dayjs from 'dayjs';
+import type { Run } from '@/domain/model';
 
 /** "5:30 am" */
 export function timeOfDay(instant: Date | string): string {
@@ -17,7 +18,29 @@ export function longDate(date: Date | string): string {
   return dayjs(date).format('dddd D MMMM');
 }
 
-/** "1 stop", "8 stops" */
-export function countOf(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+function daysAgo(when: string, now: Date): number {
+  return dayjs(now).startOf('day').diff(dayjs(when).startOf('day'), 'day');
+}
+
+/** "Today", "Yesterday", "Tuesday 5 January" or "Tuesday 29 December 2026" */
+export function dayHeading(when: string, now: Date): string {
+  const year = dayjs(when).isSame(now, 'year') ? '' : dayjs(when).format(' YYYY');
+  return ['Today', 'Yesterday'][daysAgo(when, now)] ?? `${longDate(when)}${year}`;
+}
+
+/** "5:30 am", "Yesterday", "5 Jan" or "29 Dec 2026" */
+export function shortWhen(when: string, now: Date): string {
+  const date = dayjs(when).format(dayjs(when).isSame(now, 'year') ? 'D MMM' : 'D MMM YYYY');
+  return [timeOfDay(when), 'Yesterday'][daysAgo(when, now)] ?? date;
+}
+
+/** "5:30 – 9:15 am", "Started 5:30 am", or null before the start. */
+export function runTimes({ startedAt, finishedAt }: Run): string | null {
+  if (!startedAt) return null;
+  return finishedAt ? timeWindow(startedAt, finishedAt) : `Started ${timeOfDay(startedAt)}`;
+}
+
+/** "7" or "99+" */
+export function badgeCount(count: number): string {
+  return count > 99 ? '99+' : String(count);
 }

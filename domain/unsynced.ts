@@ -26,6 +26,13 @@ export interface UnsyncedItem {
   rejectReason: string | null;
 }
 
+/** The `place` of an item whose run has left the phone. */
+export const EARLIER_RUN = 'An earlier run';
+
+export function isWaiting({ rejectReason }: UnsyncedItem): boolean {
+  return rejectReason === null;
+}
+
 export function needsAttention({ syncState, dismissed }: Queued<unknown>): boolean {
   return syncState !== 'synced' && !dismissed;
 }

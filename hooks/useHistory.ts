@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAppServices } from '@/contexts/AppServicesContext';
 import { useDriver } from '@/contexts/DriverContext';
+import { hasNewDownload } from '@/domain/work/view';
 import { hasWorkWaiting, type HistoryState } from '@/services/history/historyService';
 import { useLive } from './useLive';
 import { usePaging, type Paging } from './usePaging';
@@ -28,8 +29,7 @@ export function useHistory(): HistoryScreenData {
     const subscriptions = [
       device.activity.onForeground(refresh),
       work.view.subscribe((view, before) => {
-        const backInTouch =
-          service.state.getState().error && view.downloaded?.at !== before.downloaded?.at;
+        const backInTouch = service.state.getState().error && hasNewDownload(view, before);
         if (backInTouch || (hasWorkWaiting(before) && !hasWorkWaiting(view))) refresh();
       }),
     ];

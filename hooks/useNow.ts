@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useAppServices } from '@/contexts/AppServicesContext';
 import { useDriver } from '@/contexts/DriverContext';
+import { hasNewDownload } from '@/domain/work/view';
 
 const TICK_MS = 10_000;
 
@@ -18,9 +19,7 @@ export function useNow(): Date {
       const subscriptions = [
         device.activity.onForeground(tick),
         // A download may have corrected the clock.
-        work.view.subscribe(
-          (view, before) => view.downloaded?.at !== before.downloaded?.at && tick(),
-        ),
+        work.view.subscribe((view, before) => hasNewDownload(view, before) && tick()),
       ];
       return () => {
         clearInterval(timer);

@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { useAppServices } from '@/contexts/AppServicesContext';
 import { useDriver } from '@/contexts/DriverContext';
 import type { Refusal } from '@/domain/errors';
 import type { PhotoView } from '@/domain/photos/view';
-import { useLive } from './useLive';
+import { useOnline } from './useOnline';
 
 interface PhotoActions {
   /** What to show beside Retry. With no signal, the screen already says why a photo waits. */
@@ -17,7 +16,7 @@ interface PhotoActions {
 
 export function usePhotoActions(): PhotoActions {
   const { photos } = useDriver();
-  const online = useLive(useAppServices().online);
+  const online = useOnline();
   const [refused, setRefused] = useState<string | null>(null);
 
   function report(refusal: Refusal | null): boolean {

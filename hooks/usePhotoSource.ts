@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useAppServices } from '@/contexts/AppServicesContext';
 import { useDriver } from '@/contexts/DriverContext';
 import { photoIdOf } from '@/domain/photos/wire';
 import { explain } from '@/services/api/errors';
-import { useLive } from './useLive';
+import { useOnline } from './useOnline';
 import { usePhoto } from './usePhoto';
 
 interface PhotoSource {
@@ -16,7 +15,7 @@ interface PhotoSource {
 /** Any photo that the driver may see: from this phone if it is here, and otherwise from the server. */
 export function usePhotoSource(idOrPath: string, size: 'thumbnail' | 'full'): PhotoSource {
   const { photos } = useDriver();
-  const online = useLive(useAppServices().online);
+  const online = useOnline();
   const id = photoIdOf(idOrPath);
   const own = usePhoto(id);
   const local = size === 'full' ? own?.fullUri : own?.thumbnailUri;

@@ -1,12 +1,10 @@
 import { useDriver } from '@/contexts/DriverContext';
+import { isWaiting } from '@/domain/unsynced';
 import { useLive } from './useLive';
 
 export function useSyncCounts(): { waiting: number; rejected: number } {
   const { unsynced } = useDriver().outbox;
   const total = useLive(unsynced, (items) => items.length);
-  const rejected = useLive(
-    unsynced,
-    (items) => items.filter((item) => item.rejectReason !== null).length,
-  );
-  return { waiting: total - rejected, rejected };
+  const waiting = useLive(unsynced, (items) => items.filter(isWaiting).length);
+  return { waiting, rejected: total - waiting };
 }

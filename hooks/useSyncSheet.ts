@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useAppServices } from '@/contexts/AppServicesContext';
 import { useDriver } from '@/contexts/DriverContext';
-import type { UnsyncedItem } from '@/domain/unsynced';
+import { isWaiting, type UnsyncedItem } from '@/domain/unsynced';
 import { explain } from '@/services/api/errors';
 import { useBusy } from './useBusy';
 import { useLive } from './useLive';
+import { useOnline } from './useOnline';
 
 interface SyncSheetModel {
   online: boolean;
@@ -20,15 +20,15 @@ interface SyncSheetModel {
 
 export function useSyncSheet(): SyncSheetModel {
   const { outbox, work } = useDriver();
-  const online = useLive(useAppServices().online);
+  const online = useOnline();
   const unsynced = useLive(outbox.unsynced);
   const [retrying, run] = useBusy();
   const [retried, setRetried] = useState(false);
   const [error, setError] = useState<string | null>(null);
   return {
     online,
-    waiting: unsynced.filter((item) => item.rejectReason === null),
-    rejected: unsynced.filter((item) => item.rejectReason !== null),
+    waiting: unsynced.filter(isWaiting),
+    rejected: unsynced.filter((item) => !isWaiting(item)),
     retrying,
     retried,
     error,

@@ -1,10 +1,10 @@
-import { useAppServices } from '@/contexts/AppServicesContext';
 import { useDriver } from '@/contexts/DriverContext';
 import { destinationOf } from '@/domain/navigation/directions';
 import { runsOfToday } from '@/domain/work/today';
 import type { RunView, StopView } from '@/domain/work/view';
 import { useLive } from './useLive';
 import { useNow } from './useNow';
+import { useOnline } from './useOnline';
 
 interface Today {
   now: Date;
@@ -22,7 +22,7 @@ interface Today {
 
 export function useToday(): Today {
   const { profile, tracking, work } = useDriver();
-  const online = useLive(useAppServices().online);
+  const online = useOnline();
   const driverName = useLive(profile, ({ displayName }) => displayName);
   const view = useLive(work.view);
   const downloadError = useLive(work.downloadError);

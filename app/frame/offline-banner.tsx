@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useAppServices } from '@/contexts/AppServicesContext';
-import { useLive } from '@/hooks/useLive';
+import { useOnline } from '@/hooks/useOnline';
 
 /** One slim line, since a driver may have it on screen for most of a morning. */
 export function OfflineBanner(): ReactElement | null {
-  const online = useLive(useAppServices().online);
+  const online = useOnline();
   if (online) return null;
   return (
     <View

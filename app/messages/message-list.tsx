@@ -1,11 +1,11 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
-import { dayHeading } from '@/components/days';
+import { dayHeading } from '@/components/format';
 import { MessageBubble } from '@/components/messages/MessageBubble';
 import { LoadMore } from '@/components/ui/LoadMore';
 import { Text } from '@/components/ui/Text';
 import type { ThreadRow } from '@/domain/chat/thread';
-import { localDate } from '@/domain/work/today';
+import { localDate } from '@/domain/dates';
 import { useNow } from '@/hooks/useNow';
 import type { Paging } from '@/hooks/usePaging';
 import { MessagePhoto } from './message-photo';

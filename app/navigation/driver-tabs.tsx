@@ -5,6 +5,7 @@ import { HistoryScreen } from '@/app/tabs/history';
 import { MessagesScreen } from '@/app/tabs/messages';
 import { ProfileScreen } from '@/app/tabs/profile';
 import { TodayScreen } from '@/app/tabs/today';
+import { badgeCount } from '@/components/format';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useUnreadCount } from '@/hooks/useUnreadCount';
 import { palette } from '@/theme/palette';
@@ -22,7 +23,7 @@ const icons: Record<keyof TabRoutes, IconName> = {
 export function DriverTabs(): ReactElement {
   const insets = useSafeAreaInsets();
   const unread = useUnreadCount();
-  const badge = unread > 99 ? '99+' : unread;
+  const badge = badgeCount(unread);
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { countOf } from '@/components/format';
 import { Banner } from '@/components/ui/Banner';
+import { countOf } from '@/domain/plurals';
 import { useIssuePhotos } from '@/hooks/useIssuePhotos';
 import { useStrayPhotos } from '@/hooks/useStrayPhotos';
 import { PhotoSet } from './photo-set';

@@ -8,12 +8,11 @@ import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useAppServices } from '@/contexts/AppServicesContext';
 import { NOTE_MAX_LENGTH } from '@/domain/work/records';
 import { nextToScan, talliesOf, type Tally } from '@/domain/work/stopProgress';
 import type { StopView } from '@/domain/work/view';
 import { useConfirmStop } from '@/hooks/useConfirmStop';
-import { useLive } from '@/hooks/useLive';
+import { useOnline } from '@/hooks/useOnline';
 
 interface ConfirmSheetProps {
   stop: StopView;
@@ -29,7 +28,7 @@ export function ConfirmSheet({
   onClose,
 }: ConfirmSheetProps): ReactElement {
   const form = useConfirmStop(stop, onConfirmed);
-  const online = useLive(useAppServices().online);
+  const online = useOnline();
   // Above the keyboard, a small phone has room for only the note and one button.
   const typing = useKeyboardState(({ isVisible }) => isVisible);
   const short = nextToScan(stop);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { Screen } from '@/app/frame/screen';
-import { dayHeading, shortWhen } from '@/components/days';
+import { dayHeading, shortWhen } from '@/components/format';
 import { PastRunCard } from '@/components/history/PastRunCard';
 import { StatsHeader } from '@/components/history/StatsHeader';
 import { Banner } from '@/components/ui/Banner';

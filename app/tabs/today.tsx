@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loading } from '@/components/ui/Loading';
 import { Text } from '@/components/ui/Text';
-import { localDate } from '@/domain/work/today';
+import { localDate } from '@/domain/dates';
 import { useBusy } from '@/hooks/useBusy';
 import { useRunControls } from '@/hooks/useRunControls';
 import { useToday } from '@/hooks/useToday';

@@ -1,17 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { countOf, timeOfDay, timeWindow } from '@/components/format';
+import { runTimes } from '@/components/format';
 import { RunStatusPill } from '@/components/run/StatusPills';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { PastRun } from '@/domain/history/stats';
+import { countOf } from '@/domain/plurals';
 import type { Colour } from '@/theme/palette';
-
-function timesOf({ startedAt, finishedAt }: PastRun): string {
-  if (!startedAt) return 'Not started';
-  return finishedAt ? timeWindow(startedAt, finishedAt) : `Started ${timeOfDay(startedAt)}`;
-}
 
 function Fact({ icon, colour, text }: { icon: IconName; colour: Colour; text: string }) {
   return (
@@ -32,7 +28,7 @@ export function PastRunCard({ run }: { run: PastRun }): ReactElement {
       <View className="flex-row items-start gap-2">
         <View className="flex-1">
           <Text variant="heading">{run.name}</Text>
-          <Text variant="detail">{timesOf(run)}</Text>
+          <Text variant="detail">{runTimes(run) ?? 'Not started'}</Text>
         </View>
         <RunStatusPill status={run.status} />
       </View>

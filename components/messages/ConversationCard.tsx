@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { shortWhen } from '@/components/days';
+import { badgeCount, shortWhen } from '@/components/format';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -65,7 +65,7 @@ export function ConversationCard({
           {unread > 0 && (
             <View className="rounded-full bg-primary px-2 py-0.5">
               <Text variant="tag" colour="page">
-                {unread > 99 ? '99+' : unread} new
+                {badgeCount(unread)} new
               </Text>
             </View>
           )}

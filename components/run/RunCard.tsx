@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { countOf, longDate } from '@/components/format';
+import { longDate } from '@/components/format';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
+import { localDate } from '@/domain/dates';
+import { countOf } from '@/domain/plurals';
 import { isUnderWay } from '@/domain/work/runRules';
 import { isOverdue } from '@/domain/work/stopRules';
-import { localDate } from '@/domain/work/today';
 import type { RunView, StopView } from '@/domain/work/view';
 import { missedOf, progressOf, RunProgress } from './RunProgress';
 import { RunStatusPill } from './StatusPills';

@@ -1,16 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { longDate, timeOfDay, timeWindow } from '@/components/format';
+import { longDate, runTimes } from '@/components/format';
 import { Text } from '@/components/ui/Text';
 import type { RunView } from '@/domain/work/view';
 import { missedOf, progressOf, RunProgress } from './RunProgress';
 import { RunStatusPill } from './StatusPills';
 import { WarningLine } from './WarningLine';
-
-function timesOf({ date, startedAt, finishedAt }: RunView): string {
-  if (!startedAt) return longDate(date);
-  return finishedAt ? timeWindow(startedAt, finishedAt) : `Started ${timeOfDay(startedAt)}`;
-}
 
 export function RunOverview({ run }: { run: RunView }): ReactElement {
   const missed = missedOf(run);
@@ -18,7 +13,7 @@ export function RunOverview({ run }: { run: RunView }): ReactElement {
     <View className="gap-2.5">
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <Text variant="label">{timesOf(run)}</Text>
+          <Text variant="label">{runTimes(run) ?? longDate(run.date)}</Text>
           <Text variant="title">{progressOf(run)}</Text>
         </View>
         <RunStatusPill status={run.status} />

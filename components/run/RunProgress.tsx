@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { countOf } from '@/components/format';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { countOf } from '@/domain/plurals';
 import { isOpen } from '@/domain/work/stopRules';
 import type { RunView } from '@/domain/work/view';
 

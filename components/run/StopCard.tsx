@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { countOf, timeWindow } from '@/components/format';
+import { timeWindow } from '@/components/format';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import type { RunStatus } from '@/domain/model';
+import { countOf } from '@/domain/plurals';
 import { countsDiffer, isOpen, isOverdue } from '@/domain/work/stopRules';
 import type { StopView } from '@/domain/work/view';
 import { runLooks, stopLook } from './StatusPills';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { countOf } from '@/components/format';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { KegEventKind } from '@/domain/model';
+import { countOf } from '@/domain/plurals';
 import { SCAN_VERBS } from '@/domain/work/wording';
 import { kindLooks } from './looks';
 

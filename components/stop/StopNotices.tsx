@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { countOf, timeOfDay } from '@/components/format';
+import { timeOfDay } from '@/components/format';
 import { Banner } from '@/components/ui/Banner';
+import { countOf } from '@/domain/plurals';
 import { refusalFor } from '@/domain/work/runRules';
 import { isOverdue } from '@/domain/work/stopRules';
 import type { RunView, StopView } from '@/domain/work/view';

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import type { UnsyncedItem } from '@/domain/unsynced';
+import { isWaiting, type UnsyncedItem } from '@/domain/unsynced';
 import { laneLooks } from './laneLooks';
 
 interface UnsyncedRowProps {
@@ -14,7 +14,7 @@ interface UnsyncedRowProps {
 }
 
 export function UnsyncedRow({ item, onDismiss }: UnsyncedRowProps): ReactElement {
-  const rejected = item.rejectReason !== null;
+  const rejected = !isWaiting(item);
   return (
     <View className="flex-row items-center gap-3 border-b border-raised py-2.5">
       <Icon

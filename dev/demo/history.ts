@@ -1,6 +1,7 @@
 /** Drives the past month's runs record by record, so History and every keg's trail are real. */
 import dayjs from 'dayjs';
 import type { Pool } from 'pg';
+import { addDays } from '@/domain/dates';
 import type { IssueType } from '@/domain/model';
 import { findDriver } from '@/server/operator/directory';
 import { wallClock } from '@/server/operator/values/zone';
@@ -40,7 +41,7 @@ export async function seedHistory(pool: Pool, moment: Moment): Promise<void> {
   for (let daysAgo = longest; daysAgo > 0; daysAgo--) {
     // Yesterday is the weekly day off, which keeps it free for a browser that is a day behind.
     if (daysAgo % 7 === 1) continue;
-    const date = dayjs(dateOf(moment)).subtract(daysAgo, 'day').format('YYYY-MM-DD');
+    const date = addDays(dateOf(moment), -daysAgo);
     const [shiftStart] = wallClock(moment.timeZone)(date, SHIFT_STARTS_MINUTES);
     for (const round of ROUNDS.filter(({ daysOfHistory }) => daysAgo <= daysOfHistory)) {
       await planRun(pool, round, date, ({ kegs }, index) =>

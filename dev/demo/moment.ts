@@ -1,3 +1,5 @@
+import { todayIn } from '@/server/operator/values/zone';
+
 /** When and where the demo is being looked at. Its day is laid out around this. */
 export interface Moment {
   now: Date;
@@ -5,6 +7,5 @@ export interface Moment {
 }
 
 export function dateOf({ now, timeZone }: Moment): string {
-  // Swedish writes dates the ISO way.
-  return now.toLocaleDateString('sv', { timeZone });
+  return todayIn(timeZone, now);
 }

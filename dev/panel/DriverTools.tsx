@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { vanPosition } from '@/dev/standIns/van';
+import { localDate } from '@/domain/dates';
 import { destinationOf } from '@/domain/navigation/directions';
-import { localDate } from '@/domain/work/today';
 import type { RunView } from '@/domain/work/view';
 import type { DriverServices } from '@/services/driverServices';
 import type { Readable } from '@/services/store';

@@ -1,9 +1,10 @@
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import type { AddressInfo } from 'node:net';
+import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import express from 'express';
+import { listen } from '@/dev/launch/ports';
+import { LOOPBACK } from '@/dev/launch/settings';
 import { buildEngine, loadValhalla } from './engine';
 import { gridAsOsm } from './osm';
 
@@ -25,19 +26,17 @@ export async function startDevRouter(): Promise<DevRouter | null> {
   const directory = await mkdtemp(join(tmpdir(), 'kegaroo-streets-'));
   const engine = await buildEngine(valhalla, directory, gridAsOsm());
 
-  const server = express()
-    .post('/route', express.json(), (req, res) =>
-      engine.route(req.body).then(
-        (trip) => res.json(trip),
-        ({ code, httpCode = 500, message }: EngineError) =>
-          res.status(httpCode).json({ error_code: code, error: message, status_code: httpCode }),
-      ),
-    )
-    .listen(0, '127.0.0.1');
-  await once(server, 'listening');
+  const app = express().post('/route', express.json(), (req, res) =>
+    engine.route(req.body).then(
+      (trip) => res.json(trip),
+      ({ code, httpCode = 500, message }: EngineError) =>
+        res.status(httpCode).json({ error_code: code, error: message, status_code: httpCode }),
+    ),
+  );
+  const server = createServer(app);
 
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: `http://${LOOPBACK}:${await listen(server, 0)}`,
     async close() {
       server.close();
       server.closeAllConnections();

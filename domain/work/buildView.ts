@@ -1,5 +1,6 @@
+import { groupBy } from '@/domain/groupBy';
 import type { KegEventKind, Run, Stop } from '@/domain/model';
-import { needsAttention, type UnsyncedItem } from '@/domain/unsynced';
+import { EARLIER_RUN, needsAttention, type UnsyncedItem } from '@/domain/unsynced';
 import type { WorkEntry } from './entries';
 import { replay, type PhoneWork } from './replay';
 import { listScans, syncStatusOf } from './scanRows';
@@ -14,12 +15,12 @@ export function buildView(work: PhoneWork): WorkView {
   const queue = byId(work.queue);
   const venues = byId(sheet?.venues ?? []);
   const contacts = byId(sheet?.contacts ?? []);
-  const stopsOn = groupBy(state.stops.values(), ({ runId }) => runId);
-  const scansAt = groupBy(listScans(state, queue), ({ stopId, runId }) => stopId ?? runId);
-  const issuesAt = groupBy(state.issues.values(), ({ stopId }) => stopId);
-  const unsettledAt = groupBy(listUnsettled(work, state), ({ stopId }) => stopId);
-  const kegsAt = groupBy(state.kegs.values(), ({ currentVenueId }) => currentVenueId);
-  const movedByMe = groupBy(state.kegs.values(), (keg) =>
+  const stopsOn = lookUp(state.stops.values(), ({ runId }) => runId);
+  const scansAt = lookUp(listScans(state, queue), ({ stopId, runId }) => stopId ?? runId);
+  const issuesAt = lookUp(state.issues.values(), ({ stopId }) => stopId);
+  const unsettledAt = lookUp(listUnsettled(work, state), ({ stopId }) => stopId);
+  const kegsAt = lookUp(state.kegs.values(), ({ currentVenueId }) => currentVenueId);
+  const movedByMe = lookUp(state.kegs.values(), (keg) =>
     keg.lastMove?.driverId === driverId ? keg.state : null,
   );
 
@@ -77,7 +78,7 @@ export function buildView(work: PhoneWork): WorkView {
           id,
           lane: 'work',
           title: titleOf(payload, state),
-          place: place?.name ?? 'An earlier run',
+          place: place?.name ?? EARLIER_RUN,
           at: payload.record.at,
           rejectReason,
         };
@@ -108,16 +109,10 @@ function count(scans: ScanRow[], kind: KegEventKind): number {
   return scans.filter((scan) => scan.counted && scan.kind === kind).length;
 }
 
-function groupBy<Row>(
+function lookUp<Row>(
   rows: Iterable<Row>,
   keyOf: (row: Row) => string | null,
 ): (key: string) => Row[] {
-  const groups = new Map<string | null, Row[]>();
-  for (const row of rows) {
-    const key = keyOf(row);
-    const group = groups.get(key);
-    if (group) group.push(row);
-    else groups.set(key, [row]);
-  }
+  const groups = groupBy(rows, keyOf);
   return (key) => groups.get(key) ?? [];
 }

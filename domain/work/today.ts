@@ -1,11 +1,6 @@
-import dayjs from 'dayjs';
+import { addDays, localDate } from '@/domain/dates';
 import { isUnderWay } from './runRules';
 import type { RunView, WorkView } from './view';
-
-/** The date on the phone's own calendar. */
-export function localDate(instant: Date | string): string {
-  return dayjs(instant).format('YYYY-MM-DD');
-}
 
 /**
  * A phone whose battery went flat can wake up years ago. Its scans would then be older than moves
@@ -26,8 +21,7 @@ export function runsOfToday(view: WorkView, now: Date): RunView[] | null {
       // A run that ends after midnight still has its van to unload.
       (run.finishedAt !== null && localDate(run.finishedAt) === today),
   );
-  const yesterday = localDate(dayjs(today).subtract(1, 'day').toDate());
-  const coversToday = downloaded?.date === today || downloaded?.date === yesterday;
+  const coversToday = downloaded?.date === today || downloaded?.date === addDays(today, -1);
   if (listed.length === 0 && !coversToday) return null;
   return listed.sort((a, b) => sortKey(a).localeCompare(sortKey(b)));
 }

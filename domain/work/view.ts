@@ -75,3 +75,7 @@ export interface WorkView {
   van: { full: ListedKeg[]; empty: ListedKeg[] };
   unsynced: UnsyncedItem[];
 }
+
+export function hasNewDownload(view: WorkView, before: WorkView): boolean {
+  return view.downloaded?.at !== before.downloaded?.at;
+}

@@ -1,4 +1,5 @@
 /** SQL picks the runs and counts their rows. The formulas are the domain's. */
+import { groupBy } from '@/domain/groupBy';
 import {
   figuresOf,
   type PastRuns,
@@ -74,10 +75,7 @@ export async function readPastRuns(db: Queryable, before = 'infinity'): Promise<
   const found = await readPastDates(db, today, before);
   const dates = found.slice(0, DATES_PER_PAGE).map(({ date }) => date);
   const runs = await readRunsOfDates(db, today, dates);
-  const stops = await readStopTimes(db, idsOf(runs));
-
-  const stopsOf = new Map(runs.map(({ id }): [string, StopTimes[]] => [id, []]));
-  for (const stop of stops) stopsOf.get(stop.runId)?.push(stop);
+  const stopsOf = groupBy(await readStopTimes(db, idsOf(runs)), ({ runId }) => runId);
   return {
     runs: runs.map((run) => {
       const own = stopsOf.get(run.id) ?? [];

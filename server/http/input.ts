@@ -1,11 +1,15 @@
 import express, { type RequestHandler } from 'express';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { invalidInput } from '@/domain/errors';
+import { idField } from '@/domain/fields';
 import { ApiError } from './apiError';
 
 /** Holds a full batch of records, each with the longest note. */
 export const JSON_BYTES_MAX = 1024 * 1024;
 export const JSON_DEPTH_MAX = 16;
+
+/** For a route with an `:id`. */
+export const idParamSchema = z.object({ id: idField });
 
 /** Gives the checked value, or throws a 422 that names the field. */
 export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {

@@ -1,17 +1,13 @@
 import { Router } from 'express';
-import { z } from 'zod';
 import { messageQuerySchema, readReceiptSchema } from '@/domain/chat/messages';
-import { idField } from '@/domain/fields';
 import { driverIdOf } from '@/server/auth/authenticate';
 import { asDriver } from '@/server/db/asDriver';
 import type { Dependencies, Feature } from '@/server/feature';
 import { ApiError } from '@/server/http/apiError';
-import { parseInput } from '@/server/http/input';
+import { idParamSchema, parseInput } from '@/server/http/input';
 import { isOwnConversation, listConversations, markRead } from './conversations';
 import { readMessages } from './messages';
 import { serveSockets } from './sockets';
-
-const pathSchema = z.object({ id: idField });
 
 export function messagesFeature(dependencies: Dependencies): Feature {
   const { pool } = dependencies;
@@ -22,7 +18,7 @@ export function messagesFeature(dependencies: Dependencies): Feature {
   });
 
   router.get('/conversations/:id/messages', async (req, res) => {
-    const { id } = parseInput(pathSchema, req.params);
+    const { id } = parseInput(idParamSchema, req.params);
     const query = parseInput(messageQuerySchema, req.query);
     const page = await asDriver(pool, driverIdOf(req), async (db) => {
       if (!(await isOwnConversation(db, id))) throw new ApiError('not_found');
@@ -32,7 +28,7 @@ export function messagesFeature(dependencies: Dependencies): Feature {
   });
 
   router.post('/conversations/:id/read', async (req, res) => {
-    const { id } = parseInput(pathSchema, req.params);
+    const { id } = parseInput(idParamSchema, req.params);
     const { upTo } = parseInput(readReceiptSchema, req.body);
     const tally = await asDriver(pool, driverIdOf(req), (db) => markRead(db, id, upTo));
     res.json({ conversationId: id, ...tally });

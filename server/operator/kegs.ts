@@ -1,3 +1,4 @@
+import { isRefusal } from '@/domain/errors';
 import { looseCode, matchKeg, normaliseCode } from '@/domain/kegCodes';
 import type { KegEventKind, KegState, ListedKeg } from '@/domain/model';
 import { STATE_AFTER } from '@/domain/work/kegRules';
@@ -74,7 +75,7 @@ export async function findKeg(db: Queryable, dairy: Dairy, code: string): Promis
   const { rows } = exact.rowCount ? exact : await db.query<ListedKeg>(sql, [dairy.id]);
   const alike = rows.filter((keg) => looseCode(keg.code) === looseCode(code));
   const keg = matchKeg(alike, code, 'typed');
-  if (!('error' in keg)) return keg;
+  if (!isRefusal(keg)) return keg;
   if (alike.length > 0) refuse(code, `could be ${alike.map((one) => one.code).join(' or ')}.`);
   throw new OperatorError(`${dairy.name} has no keg with the code ${quoted(code)}.`);
 }

@@ -1,5 +1,6 @@
 /** Staff know things by name, and no two people or programs type a name quite alike. */
 import { stripVTControlCharacters } from 'node:util';
+import { groupBy } from '@/domain/groupBy';
 import { refuse } from './errors';
 
 const INVISIBLE = /[\u00ad\u200b\u2060\ufeff\p{Bidi_Control}]/gu;
@@ -27,17 +28,6 @@ export function nameKey(name: string): string {
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]|\.(?= |$)/g, '')
     .toLowerCase();
-}
-
-export function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
 }
 
 /** Gives a look-up by name. Where two names are alike, only the exact spelling will do. */

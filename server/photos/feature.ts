@@ -3,7 +3,7 @@ import { driverIdOf } from '@/server/auth/authenticate';
 import { asDriver } from '@/server/db/asDriver';
 import type { Dependencies, Feature } from '@/server/feature';
 import { ApiError } from '@/server/http/apiError';
-import { parseInput } from '@/server/http/input';
+import { idParamSchema, parseInput } from '@/server/http/input';
 import { SetupError } from '@/server/settings';
 import { createAcceptor } from './accept';
 import { isDiskFull, openArchive } from './archive';
@@ -11,7 +11,6 @@ import { multipartUpload } from './multipart';
 import { resumableUploads } from './resumable';
 import { findPhotoPath, removePhotoRow } from './rows';
 import { HOUR_MS, sweep } from './sweep';
-import { photoIdSchema } from './tusServer';
 
 const explainFullDisk: ErrorRequestHandler = (cause, _req, _res, next) =>
   next(isDiskFull(cause) ? new ApiError('storage_full', undefined, { cause }) : cause);
@@ -28,14 +27,14 @@ export async function photosFeature(dependencies: Dependencies): Promise<Feature
   router.use(resumableUploads(dependencies, archive, accept));
 
   router.get('/photos/:id', async (req, res) => {
-    const { id } = parseInput(photoIdSchema, req.params);
+    const { id } = parseInput(idParamSchema, req.params);
     const path = await asDriver(pool, driverIdOf(req), (db) => findPhotoPath(db, id));
     if (!path) throw new ApiError('not_found', 'This photo is no longer available.');
     res.sendFile(path, { root: archive.root });
   });
 
   router.delete('/photos/:id', async (req, res) => {
-    const { id } = parseInput(photoIdSchema, req.params);
+    const { id } = parseInput(idParamSchema, req.params);
     const path = await asDriver(pool, driverIdOf(req), async (db) => {
       const unwanted = await removePhotoRow(db, id);
       if (unwanted) await archive.mark(unwanted);

@@ -11,12 +11,12 @@ import { driverIdOf } from '@/server/auth/authenticate';
 import { asDriver } from '@/server/db/asDriver';
 import type { Dependencies } from '@/server/feature';
 import { ApiError } from '@/server/http/apiError';
-import { parseInput } from '@/server/http/input';
+import { idParamSchema, parseInput } from '@/server/http/input';
 import type { AcceptPhoto } from './accept';
 import type { Archive } from './archive';
 import { judgePhoto } from './rows';
 import { makeRoomForUpload } from './sweep';
-import { createTusServer, photoIdSchema, uploadName } from './tusServer';
+import { createTusServer, uploadName } from './tusServer';
 
 export function resumableUploads(
   { pool, logger }: Dependencies,
@@ -64,7 +64,7 @@ export function resumableUploads(
 
   // Whatever has arrived of a removed photo goes with it.
   router.delete('/photos/:id', async (req, _res, next) => {
-    await forget(uploadName(driverIdOf(req), parseInput(photoIdSchema, req.params).id));
+    await forget(uploadName(driverIdOf(req), parseInput(idParamSchema, req.params).id));
     next();
   });
 

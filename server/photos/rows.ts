@@ -4,6 +4,7 @@ import { fieldsOf, type PhotoDetails } from '@/domain/photos/wire';
 import type { Queryable } from '@/server/db/pool';
 import { statement } from '@/server/db/statement';
 import { ApiError } from '@/server/http/apiError';
+import { isOwnConversation } from '@/server/messages/conversations';
 
 const IDENTITY = ['sha256', 'stopId', 'issueId', 'conversationId'] as const;
 type PhotoRow = Record<(typeof IDENTITY)[number] | 'storagePath', string | null>;
@@ -18,7 +19,6 @@ const readPhoto = statement<PhotoRow>(`
   FROM photos WHERE id = $1`);
 const readStop = statement('SELECT FROM stops WHERE id = $1');
 const readIssue = statement('SELECT FROM issues WHERE id = $1 AND stop_id = $2');
-const readConversation = statement('SELECT FROM conversations WHERE id = $1');
 const readHeld = statement(`
   SELECT FROM photos WHERE stop_id = $1 AND issue_id IS NOT DISTINCT FROM $2 AND removed_at IS NULL`);
 const readOwnChatPhoto = statement(`
@@ -37,7 +37,7 @@ const found = async (rows: Promise<unknown[]>): Promise<boolean> => (await rows)
 
 async function checkTarget(db: Queryable, target: PhotoTarget): Promise<void> {
   if (target.kind === 'chat') {
-    if (await found(readConversation(db, target.conversationId))) return;
+    if (await isOwnConversation(db, target.conversationId)) return;
     throw new ApiError('unknown_conversation');
   }
   const issueId = target.kind === 'issue' ? target.issueId : null;

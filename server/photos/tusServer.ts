@@ -9,20 +9,16 @@ import type { IncomingMessage } from 'node:http';
 import type { FileStore } from '@tus/file-store';
 import { ERRORS, Server, type ServerOptions } from '@tus/server';
 import type { Logger } from 'pino';
-import { z } from 'zod';
-import { idField } from '@/domain/fields';
 import { PHOTO_BYTES_MAX } from '@/domain/photos/sizes';
 import { photoIdOf, RESUMABLE_PATH } from '@/domain/photos/wire';
 import { driverIdOf } from '@/server/auth/authenticate';
 import { ApiError } from '@/server/http/apiError';
 import { toApiError } from '@/server/http/errors';
-import { parseInput } from '@/server/http/input';
+import { idParamSchema, parseInput } from '@/server/http/input';
 import { isDiskFull } from './archive';
 import { tooManyBytes } from './inspect';
 
 type TusRequest = Parameters<NonNullable<ServerOptions['namingFunction']>>[0];
-
-export const photoIdSchema = z.object({ id: idField });
 
 export function uploadName(driverId: string, photoId: string): string {
   return `${driverId}/${photoId}`;
@@ -30,7 +26,7 @@ export function uploadName(driverId: string, photoId: string): string {
 
 function nameFor(request: TusRequest, id: unknown): string {
   const driverId = driverIdOf(request.runtime?.node?.req as IncomingMessage);
-  return uploadName(driverId, parseInput(photoIdSchema, { id }).id);
+  return uploadName(driverId, parseInput(idParamSchema, { id }).id);
 }
 
 /** Null leaves tus's own answer. Its 409 only means "ask where to resume", and is no refusal. */

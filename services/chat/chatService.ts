@@ -1,4 +1,5 @@
 import type { ServerFrame } from '@/domain/chat/frames';
+import { hasNewDownload } from '@/domain/work/view';
 import { createDownloadLoop } from '@/services/api/downloadLoop';
 import { explain } from '@/services/api/errors';
 import type { Unsubscribe } from '@/services/device/types';
@@ -76,7 +77,7 @@ export async function openChat(
 
   const subscriptions = [
     work.view.subscribe((view, before) => {
-      if (view.downloaded?.at !== before.downloaded?.at) coverContacts();
+      if (hasNewDownload(view, before)) coverContacts();
     }),
     composer.outgoing.subscribe(() => void Promise.all([connection.nudge(), downloads.nudge()])),
     device.push?.onReceive(() => void refresh()),

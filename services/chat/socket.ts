@@ -37,7 +37,7 @@ interface Waiter<Value> {
 }
 
 export function dial(device: Device, token: string, { onFrame, onEnd }: SocketHearer): ChatSocket {
-  const address = `${device.apiUrl.replace(/^http/, 'ws').replace(/\/$/, '')}${SOCKET_PATH}`;
+  const address = device.apiUrl.replace(/^http/, 'ws') + SOCKET_PATH;
   const socket = device.openSocket(`${address}?token=${encodeURIComponent(token)}`);
   let opening: Waiter<void>;
   const ready = new Promise<void>((resolve, reject) => (opening = { resolve, reject }));

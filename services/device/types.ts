@@ -34,6 +34,7 @@ export interface AppActivity {
 export type ScanFeedback = (outcome: 'accepted' | 'refused') => void;
 
 export interface Device {
+  /** With no slash at its end. */
   apiUrl: string;
   appVersion: string;
   /** The phone's own clock, in milliseconds. It may be wrong. */

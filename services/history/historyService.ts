@@ -6,6 +6,7 @@ import {
   type PastRuns,
   type PeriodStats,
 } from '@/domain/history/stats';
+import { isWaiting } from '@/domain/unsynced';
 import type { WorkView } from '@/domain/work/view';
 import { explain } from '@/services/api/errors';
 import type { DriverCore } from '@/services/driverCore';
@@ -36,7 +37,7 @@ export interface HistoryService {
 }
 
 export function hasWorkWaiting({ unsynced }: WorkView): boolean {
-  return unsynced.some(({ rejectReason }) => rejectReason === null);
+  return unsynced.some(isWaiting);
 }
 
 /** The runs that have finished, once the server has all of the driver's work. */

@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { refusal, type Refusal } from '@/domain/errors';
 import { isSameTarget, refuseIfFull, type PhotoTarget } from '@/domain/photos/target';
 import { canRemove, countHeld, type PhotoView } from '@/domain/photos/view';
+import { EARLIER_RUN } from '@/domain/unsynced';
 import type { DriverCore } from '@/services/driverCore';
 import { PENDING } from '@/services/outbox/queue';
 import { notSaved } from '@/services/storage/faults';
@@ -68,8 +69,7 @@ export function createActions(
         const payload = {
           target,
           takenAt: takenAt.toISOString(),
-          place:
-            target.kind === 'chat' ? 'Messages' : (stopOf(target)?.venue.name ?? 'An earlier run'),
+          place: target.kind === 'chat' ? 'Messages' : (stopOf(target)?.venue.name ?? EARLIER_RUN),
           sha256: null,
           compressedAt: null,
           removed: false,

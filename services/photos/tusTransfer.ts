@@ -31,7 +31,7 @@ export function transferRest({
 }: Transfer): Promise<void> {
   return new Promise((resolve, reject) => {
     if (signal.aborted) throw new NoAnswerError();
-    const endpoint = apiUrl.replace(/\/$/, '') + RESUMABLE_PATH;
+    const endpoint = apiUrl + RESUMABLE_PATH;
     let stall: ReturnType<typeof setTimeout> | null = setTimeout(giveUp, PHOTO_STALL_MS);
 
     const upload = new Upload(source, {

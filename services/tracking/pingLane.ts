@@ -1,7 +1,8 @@
 /** The outbox's lane for pings. They come all morning, so they are listed only when stuck. */
 import { createStore } from 'zustand/vanilla';
+import { countOf } from '@/domain/plurals';
 import { pingReceiptSchema, PINGS_MAX, type Ping, type PingReceipt } from '@/domain/tracking/pings';
-import type { Queued, UnsyncedItem } from '@/domain/unsynced';
+import { EARLIER_RUN, type Queued, type UnsyncedItem } from '@/domain/unsynced';
 import type { DriverApi } from '@/services/api/driverApi';
 import { isRejection } from '@/services/api/errors';
 import type { DriverCore } from '@/services/driverCore';
@@ -33,8 +34,8 @@ export async function openPingLane(
     const [oldest] = items;
     if (!oldest) return [];
     const { runId, at } = oldest.payload;
-    const title = items.length === 1 ? '1 van position' : `${items.length} van positions`;
-    const place = work.view.getState().runs.get(runId)?.name ?? 'An earlier run';
+    const title = countOf(items.length, 'van position');
+    const place = work.view.getState().runs.get(runId)?.name ?? EARLIER_RUN;
     return [{ id, lane: 'pings', title, place, at, rejectReason: oldest.rejectReason }];
   }
 

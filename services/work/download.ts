@@ -1,5 +1,5 @@
+import { localDate } from '@/domain/dates';
 import { KEPT_RUNS_MAX, snapshotSchema } from '@/domain/work/snapshot';
-import { localDate } from '@/domain/work/today';
 import type { DriverCore } from '@/services/driverCore';
 import type { Ledger } from './ledger';
 

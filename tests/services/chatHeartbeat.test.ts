@@ -8,7 +8,7 @@ afterEach(() => void vi.useRealTimers());
 
 function dialled() {
   const wire = { send: vi.fn(), close: vi.fn(), onmessage: null };
-  const device = { apiUrl: 'https://api.dairy.example/', openSocket: vi.fn(() => wire) };
+  const device = { apiUrl: 'https://api.dairy.example', openSocket: vi.fn(() => wire) };
   const onEnd = vi.fn();
   const socket = dial(device as never, 'token', { onFrame() {}, onEnd });
   const hear = (type: string) => wire.onmessage({ data: JSON.stringify({ type }) });

@@ -1,8 +1,10 @@
 /** Makes rows as the database's owner, the way that the platform's other apps would. */
 import { randomBytes, randomUUID } from 'node:crypto';
+import { addDays } from '@/domain/dates';
 import type { KegState, ListedKeg, Run, Stop, Venue } from '@/domain/model';
 import type { Queryable } from '@/server/db/pool';
 import { addDairy, addDriver, type NewDairy, type NewDriver } from '@/server/operator/accounts';
+import { todayIn } from '@/server/operator/values/zone';
 import { LISTED_KEG_COLUMNS, RUN_COLUMNS, STOP_COLUMNS } from '@/server/work/rows';
 
 export const TIME_ZONE = 'Australia/Melbourne';
@@ -16,8 +18,7 @@ const tag = () => randomBytes(4).toString('hex');
 
 /** The date in Melbourne, or so many days from it. */
 export function today(daysAhead = 0, timeZone = TIME_ZONE): string {
-  const date = new Date().toLocaleDateString('sv', { timeZone });
-  return new Date(Date.parse(date) + daysAhead * 86_400_000).toISOString().slice(0, 10);
+  return addDays(todayIn(timeZone), daysAhead);
 }
 
 export function minutesFromNow(minutes: number): string {

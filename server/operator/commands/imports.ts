@@ -1,5 +1,6 @@
 import type { Command } from 'commander';
 import type { Pool } from 'pg';
+import { countOf } from '@/domain/plurals';
 import type { Dairy } from '@/server/operator/directory';
 import { FILE_MAX_BYTES, type Csv } from '@/server/operator/imports/csv';
 import { importKegs } from '@/server/operator/imports/kegs';
@@ -10,7 +11,7 @@ import {
   type RunImportOptions,
 } from '@/server/operator/imports/runs';
 import { importVenues } from '@/server/operator/imports/venues';
-import { counted, dateInWords } from '@/server/operator/wording';
+import { dateInWords } from '@/server/operator/wording';
 import { withDairy } from './database';
 import { readUpTo } from './files';
 import { KEG_COLUMNS } from './kegs';
@@ -98,7 +99,7 @@ function addImport<Item>(group: Command, importer: Importer<Item>): Command {
       withDairy(options.dairy, async (pool, dairy) => {
         const csv = await readUpTo(file, FILE_MAX_BYTES);
         const { items, notes, ...counts } = await importer.run(pool, dairy, csv, options);
-        const read = `Read ${counted(items.length, importer.noun)}${importer.extent?.(items) ?? ''}`;
+        const read = `Read ${countOf(items.length, importer.noun)}${importer.extent?.(items) ?? ''}`;
         const outcome = Object.entries(counts)
           .filter(([, count]) => count > 0)
           .map(([change, count]) => `${count.toLocaleString('en-AU')} ${change}`)

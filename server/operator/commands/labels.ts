@@ -1,8 +1,8 @@
 import type { Command } from 'commander';
+import { countOf } from '@/domain/plurals';
 import { OperatorError, refuse } from '@/server/operator/errors';
 import { findKeg, listKegs } from '@/server/operator/kegs';
 import { labelSheet, LABELS_PER_PAGE } from '@/server/operator/labels';
-import { counted } from '@/server/operator/wording';
 import { withDairy } from './database';
 import { writePieces } from './files';
 import { dairyOption, type CommonOptions } from './options';
@@ -27,8 +27,8 @@ export function addLabelCommand(program: Command): void {
 
         const codes = kegs.map(({ code }) => code);
         const path = await writePieces(file, labelSheet(dairy.name, codes));
-        const pages = counted(Math.ceil(codes.length / LABELS_PER_PAGE), 'page');
-        print(`Wrote ${counted(codes.length, 'label')} on ${pages}. Print ${path} from a browser.`);
+        const pages = countOf(Math.ceil(codes.length / LABELS_PER_PAGE), 'page');
+        print(`Wrote ${countOf(codes.length, 'label')} on ${pages}. Print ${path} from a browser.`);
       }),
     );
 }

@@ -1,11 +1,11 @@
 import type { Command } from 'commander';
+import { countOf } from '@/domain/plurals';
 import { migrate, unusableDatabase } from '@/server/migrate';
 import { addDairy, updateDairy, type NewDairy } from '@/server/operator/accounts';
 import { listDairies } from '@/server/operator/directory';
 import { OperatorError } from '@/server/operator/errors';
 import { readAvatarUrl, readName } from '@/server/operator/values/text';
 import { readTimeZone } from '@/server/operator/values/zone';
-import { counted } from '@/server/operator/wording';
 import { readDatabaseUrl } from '@/server/settings';
 import { withDairy, withDatabase } from './database';
 import {
@@ -34,7 +34,7 @@ export function addSetupCommands(program: Command): void {
     .description('set up an empty database, or bring one up to date')
     .action(async () => {
       const ran = await migrate(readDatabaseUrl(process.env)).catch(unusableDatabase);
-      print(`Ran ${counted(ran.length, 'migration')}. The database is up to date.`);
+      print(`Ran ${countOf(ran.length, 'migration')}. The database is up to date.`);
     });
 
   const dairy = program.command('dairy').description('add, change and list dairies');

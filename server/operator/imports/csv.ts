@@ -1,8 +1,8 @@
 /** From a file's bytes to rows of cells, each of which knows where it stood. */
 import { CsvError, parse } from 'csv-parse/sync';
+import { countOf } from '@/domain/plurals';
 import { OperatorError } from '@/server/operator/errors';
 import { tidy } from '@/server/operator/names';
-import { counted } from '@/server/operator/wording';
 import type { Place } from './outcome';
 
 export const FILE_MAX_BYTES = 20_000_000;
@@ -41,7 +41,7 @@ export function textOf(csv: Csv): string {
     /[\0\ufffd]/,
     `is not UTF-8 text, as happens with Excel’s plain "CSV" (Windows-1252), "Unicode Text" (UTF-16) and .xls files. ${SAVE_AS}`,
   );
-  forbid(LONG_LINE, `is longer than ${counted(LINE_MAX_LENGTH, 'character')}.`);
+  forbid(LONG_LINE, `is longer than ${countOf(LINE_MAX_LENGTH, 'character')}.`);
   return text.replace(EMPTY_ROW, '');
 }
 

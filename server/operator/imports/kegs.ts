@@ -1,12 +1,12 @@
 import type { Pool } from 'pg';
 import { looseCode } from '@/domain/kegCodes';
 import type { KegState } from '@/domain/model';
+import { countOf } from '@/domain/plurals';
 import type { Queryable } from '@/server/db/pool';
 import { venueFinder, type Dairy, type NamedVenue } from '@/server/operator/directory';
 import { listKegs, type FleetKeg } from '@/server/operator/kegs';
 import { placeConflict, readKegCode, readKegState } from '@/server/operator/values/kegs';
 import { readLitres } from '@/server/operator/values/numbers';
-import { counted } from '@/server/operator/wording';
 import type { Csv } from './csv';
 import {
   ImportError,
@@ -125,7 +125,7 @@ function keptStateNotes(rows: KegRow[], fleet: Map<string, FleetKeg>): string[] 
   });
   if (!differing[0]) return [];
   return [
-    `Kept the recorded state of ${counted(differing.length, 'keg')} that the file puts elsewhere, from ${differing[0].code} on line ${differing[0].line}. Use \`keg correct\` to change one.`,
+    `Kept the recorded state of ${countOf(differing.length, 'keg')} that the file puts elsewhere, from ${differing[0].code} on line ${differing[0].line}. Use \`keg correct\` to change one.`,
   ];
 }
 

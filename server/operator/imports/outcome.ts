@@ -1,9 +1,9 @@
 import type { Pool } from 'pg';
+import { countOf } from '@/domain/plurals';
 import type { Queryable } from '@/server/db/pool';
 import { inTransaction } from '@/server/db/transaction';
 import type { Dairy } from '@/server/operator/directory';
 import { OperatorError } from '@/server/operator/errors';
-import { counted } from '@/server/operator/wording';
 
 /** The two differ below a cell that holds a line break. */
 export interface Place {
@@ -32,7 +32,7 @@ export class ImportError extends OperatorError {
 
   constructor(problems: Problem[]) {
     const rows = new Set(problems.map(({ line }) => line)).size;
-    super(`Nothing was imported. Fix ${counted(rows, 'row')} and import the file again.`);
+    super(`Nothing was imported. Fix ${countOf(rows, 'row')} and import the file again.`);
     this.problems = problems.toSorted((a, b) => a.line - b.line);
   }
 }

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { counted } from '@/server/operator/wording';
+import { countOf } from '@/domain/plurals';
 import { problemAt, type Place } from './outcome';
 import type { Sheet } from './sheet';
 
@@ -27,7 +27,7 @@ export function withoutRepeats<Row extends Place>(
     }
   }
   if (repeats.length > 0) {
-    notes.push(`Left out ${counted(repeats.length, 'repeated row')}, from line ${repeats[0]}.`);
+    notes.push(`Left out ${countOf(repeats.length, 'repeated row')}, from line ${repeats[0]}.`);
   }
   return [...firsts.values()];
 }

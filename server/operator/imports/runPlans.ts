@@ -1,6 +1,7 @@
 /** Gathers a file's rows into runs, with their stops in order and their windows as instants. */
+import { groupBy } from '@/domain/groupBy';
 import type { ListedDriver } from '@/server/operator/directory';
-import { groupBy, nameKey } from '@/server/operator/names';
+import { nameKey } from '@/server/operator/names';
 import { DAY_MINUTES, mayShareAfternoon, timeInWords } from '@/server/operator/values/times';
 import { wallClock } from '@/server/operator/values/zone';
 import { problemAt, type Place } from './outcome';

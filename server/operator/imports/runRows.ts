@@ -1,7 +1,8 @@
 /** The columns of a runs file, which has one row for each stop. */
+import { groupBy } from '@/domain/groupBy';
 import type { ListedDriver, NamedVenue } from '@/server/operator/directory';
 import { refuse } from '@/server/operator/errors';
-import { groupBy, nameKey } from '@/server/operator/names';
+import { nameKey } from '@/server/operator/names';
 import { readDate } from '@/server/operator/values/dates';
 import { readKegCount, readStopNumber } from '@/server/operator/values/numbers';
 import { readName } from '@/server/operator/values/text';

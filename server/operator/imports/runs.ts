@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Pool } from 'pg';
+import { groupBy } from '@/domain/groupBy';
+import { countOf } from '@/domain/plurals';
 import type { Queryable } from '@/server/db/pool';
 import { listDrivers, venueFinder, type Dairy } from '@/server/operator/directory';
-import { groupBy } from '@/server/operator/names';
 import { todayIn } from '@/server/operator/values/zone';
-import { counted, dateInWords } from '@/server/operator/wording';
+import { dateInWords } from '@/server/operator/wording';
 import type { Csv } from './csv';
 import {
   ImportError,
@@ -122,7 +123,7 @@ function pastDateNotes(additions: RunPlan[], dairy: Dairy): string[] {
   const past = additions.filter(({ date }) => date < today);
   if (!past[0]) return [];
   return [
-    `Drivers won’t be shown ${counted(past.length, 'run')} dated before today, from ${dateInWords(past[0].date)} on line ${past[0].place.line}.`,
+    `Drivers won’t be shown ${countOf(past.length, 'run')} dated before today, from ${dateInWords(past[0].date)} on line ${past[0].place.line}.`,
   ];
 }
 

@@ -1,6 +1,6 @@
 /** Reads a file by a table of columns, and gathers every row's faults instead of stopping at one. */
+import { countOf } from '@/domain/plurals';
 import { OperatorError, quoted, refuse } from '@/server/operator/errors';
-import { counted } from '@/server/operator/wording';
 import { rowsOf, textOf, type Csv, type CsvRow } from './csv';
 import { findHeader, locateColumns, type Header, type Heading } from './headings';
 import { ImportError, problemAt, type Place, type Problem } from './outcome';
@@ -120,7 +120,7 @@ function rowsBelow(header: Header, text: string): CsvRow[] {
     throw new ImportError([problemAt(openQuote, cause)]);
   }
   if (rows.length - 1 > ROWS_MAX) {
-    throw new OperatorError(`The file has over ${counted(ROWS_MAX, 'row')}. Import it in parts.`);
+    throw new OperatorError(`The file has over ${countOf(ROWS_MAX, 'row')}. Import it in parts.`);
   }
   // This drops the headings wherever they stand, since sheets that were pasted together repeat them.
   const body = rows.filter(({ cells }) =>

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { Pool } from 'pg';
+import { countOf } from '@/domain/plurals';
 import type { Queryable } from '@/server/db/pool';
 import { listVenues, type Dairy, type ListedVenue } from '@/server/operator/directory';
 import { byName, nameKey } from '@/server/operator/names';
 import { misplacement, readLatitude, readLongitude } from '@/server/operator/values/numbers';
 import { readAvatarUrl, readName, textUpTo } from '@/server/operator/values/text';
-import { counted } from '@/server/operator/wording';
 import type { Csv } from './csv';
 import {
   ImportError,
@@ -121,7 +121,7 @@ function roundingNotes(rows: VenueRow[]): string[] {
   const rounded = rows.filter(({ lat, lng }) => isRounded(lat) && isRounded(lng));
   if (!rounded[0]) return [];
   return [
-    `The position of ${counted(rounded.length, 'venue')}, from line ${rounded[0].line}, has only two decimal places and may be 500 m out. Give four or more.`,
+    `The position of ${countOf(rounded.length, 'venue')}, from line ${rounded[0].line}, has only two decimal places and may be 500 m out. Give four or more.`,
   ];
 }
 

@@ -1,4 +1,4 @@
-import dayjs from 'dayjs';
+import { addDays } from '@/domain/dates';
 import { dateField } from '@/domain/fields';
 import { refuse } from '@/server/operator/errors';
 import { nameKey } from '@/server/operator/names';
@@ -52,10 +52,7 @@ export function readDate(typed: string): string {
 /** For the command line only: in a file, "today" would mean another day each time it is read. */
 export function readDay(typed: string, timeZone: string): string {
   const place = ['yesterday', 'today', 'tomorrow'].indexOf(typed.toLowerCase());
-  if (place < 0) return readDate(typed);
-  return dayjs(todayIn(timeZone))
-    .add(place - 1, 'day')
-    .format('YYYY-MM-DD');
+  return place < 0 ? readDate(typed) : addDays(todayIn(timeZone), place - 1);
 }
 
 function dayFirst([first = '', second = '', third = '']: string[]): [string, string, string] {

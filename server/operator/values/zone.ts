@@ -14,9 +14,9 @@ export function readTimeZone(typed: string): string {
   return refuse(typed, 'is not a time zone such as Australia/Melbourne or Australia/Perth.');
 }
 
-export function todayIn(timeZone: string): string {
+export function todayIn(timeZone: string, now = new Date()): string {
   // Swedish writes dates the ISO way.
-  return new Date().toLocaleDateString('sv', { timeZone });
+  return now.toLocaleDateString('sv', { timeZone });
 }
 
 /**
