@@ -1,6 +1,7 @@
 /** How times and counts read on screen. Times are in the phone's own zone. */
 import dayjs from 'dayjs';
 import type { Run } from '@/domain/model';
+import type { WorkView } from '@/domain/work/view';
 
 /** "5:30 am" */
 export function timeOfDay(instant: Date | string): string {
@@ -43,4 +44,9 @@ export function runTimes({ startedAt, finishedAt }: Run): string | null {
 /** "7" or "99+" */
 export function badgeCount(count: number): string {
   return count > 99 ? '99+' : String(count);
+}
+
+/** "6 full · 2 empty" */
+export function vanLoad({ full, empty }: WorkView['van']): string {
+  return `${full.length} full · ${empty.length} empty`;
 }

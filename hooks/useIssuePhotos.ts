@@ -4,7 +4,6 @@ import { useLive } from './useLive';
 
 interface IssuePhotos {
   photos: PhotoView[];
-  count: number;
   /** For a problem that the driver leaves unsaved. It does nothing once the problem is saved. */
   discard: () => Promise<unknown>;
 }
@@ -13,5 +12,5 @@ export function useIssuePhotos(issueId: string): IssuePhotos {
   const service = useDriver().photos;
   const all = useLive(service.all);
   const photos = all.filter(({ target }) => target.kind === 'issue' && target.issueId === issueId);
-  return { photos, count: photos.length, discard: () => service.discardForIssue(issueId) };
+  return { photos, discard: () => service.discardForIssue(issueId) };
 }

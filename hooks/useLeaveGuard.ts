@@ -1,14 +1,14 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-interface LeaveGuard {
+export interface LeaveGuard {
   asking: boolean;
   stay: () => void;
   leave: () => void;
 }
 
 /** Holds a screen open while it has something unsaved, however the driver tries to leave it. */
-export function useLeaveGuard(unsaved: boolean): LeaveGuard {
+export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void): LeaveGuard {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
   usePreventRemove(unsaved, ({ data }) => setHeld(data.action));
@@ -18,6 +18,7 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
     asking: held !== null,
     stay: () => setHeld(null),
     leave() {
+      onDiscard?.();
       setHeld(null);
       if (held) navigation.dispatch(held);
     },

@@ -4,21 +4,13 @@ import { useDriver } from '@/contexts/DriverContext';
 import { isRefusal, refusal } from '@/domain/errors';
 import { matchKeg } from '@/domain/kegCodes';
 import type { IssueType } from '@/domain/model';
+import type { ProblemSeed } from '@/domain/work/problems';
 import { noteField } from '@/domain/work/records';
+import type { StopView } from '@/domain/work/view';
 import { useBusy } from './useBusy';
 import { useIssuePhotos } from './useIssuePhotos';
-
-/** What is already known of a problem when its form opens. */
-export interface ProblemSeed {
-  stopId: string;
-  type?: IssueType;
-  note?: string;
-  /** These two come from a refused scan. */
-  kegId?: string;
-  scannedText?: string;
-  /** The problem is the reason for skipping the stop. */
-  skip?: boolean;
-}
+import { useLeaveGuard, type LeaveGuard } from './useLeaveGuard';
+import { useStop } from './useStop';
 
 interface ProblemValues {
   type: IssueType | null;
@@ -27,25 +19,37 @@ interface ProblemValues {
   keepOpen: boolean;
 }
 
+type Faults = Partial<Record<'type' | 'note' | 'kegCode' | 'save', string>>;
+
 interface ProblemForm {
+  /** Undefined once its run has left the phone. */
+  stop: StopView | undefined;
   /** Made up front, so that photos can be taken before the problem is saved. */
   issueId: string;
   values: ProblemValues;
-  errors: Partial<Record<'type' | 'note' | 'kegCode' | 'save', string>>;
+  errors: Faults;
+  /** For beside the button, since the field at fault may have scrolled out of view. */
+  summary: string | undefined;
   busy: boolean;
   saved: boolean;
-  unsaved: boolean;
+  /** Leaving by it also deletes the photos. */
+  guard: LeaveGuard;
   change: (values: Partial<ProblemValues>) => void;
   save: () => void;
-  discard: () => void;
+}
+
+function summarise({ type, note, kegCode, save }: Faults, typeName: string): string | undefined {
+  const fields = [type && typeName, note && 'note', kegCode && 'keg'].filter(Boolean);
+  return fields.length > 0 ? `Check the ${fields.join(' and the ')}.` : save;
 }
 
 export function useProblemForm(seed: ProblemSeed): ProblemForm {
   const { device } = useAppServices();
   const { work } = useDriver();
   const { stopId, scannedText, note: givenNote = '' } = seed;
+  const stop = useStop(stopId)?.stop;
   const [issueId] = useState(() => device.newId());
-  const photos = useIssuePhotos(issueId);
+  const { photos, discard } = useIssuePhotos(issueId);
   const [values, setValues] = useState<ProblemValues>({
     type: seed.type ?? null,
     note: givenNote,
@@ -54,7 +58,7 @@ export function useProblemForm(seed: ProblemSeed): ProblemForm {
     keepOpen: scannedText !== undefined,
   });
   const [tried, setTried] = useState(false);
-  const [failure, setFailure] = useState<ProblemForm['errors']>({});
+  const [failure, setFailure] = useState<Faults>({});
   const [saved, setSaved] = useState(false);
   const [busy, run] = useBusy();
 
@@ -64,6 +68,9 @@ export function useProblemForm(seed: ProblemSeed): ProblemForm {
     type: type ? undefined : 'Choose one of these.',
     note: noteField.safeParse(note).error?.issues[0]?.message,
   };
+  const errors = tried ? { ...faults, ...failure } : failure;
+  const edited = note.trim() !== givenNote || kegCode !== '' || photos.length > 0;
+  const guard = useLeaveGuard(edited && !saved && stop !== undefined, () => void discard());
 
   async function save(): Promise<void> {
     const keg = kegCode ? matchKeg(await work.kegsResembling(kegCode), kegCode, 'typed') : null;
@@ -82,17 +89,18 @@ export function useProblemForm(seed: ProblemSeed): ProblemForm {
   }
 
   return {
+    stop,
     issueId,
     values,
-    errors: tried ? { ...faults, ...failure } : failure,
+    errors,
+    summary: summarise(errors, seed.skip ? 'reason' : 'type'),
     busy: busy || saved,
     saved,
-    unsaved: !saved && (note.trim() !== givenNote || kegCode !== '' || photos.count > 0),
+    guard,
     change(changed) {
       setValues((before) => ({ ...before, ...changed }));
       if (changed.kegCode !== undefined) setFailure({});
     },
     save: () => run(() => save().catch(() => setFailure({ save: refusal('not_saved').message }))),
-    discard: () => void photos.discard(),
   };
 }

@@ -8,12 +8,18 @@ import {
   type RefusedScan,
   type ScanLog,
 } from '@/domain/work/scanLog';
+import { scanProgress, type ScanProgress } from '@/domain/work/scanProgress';
 import type { ScanResult, ScanTarget } from '@/domain/work/scanResult';
+import type { WorkView } from '@/domain/work/view';
 import { useBusy } from './useBusy';
 import { useLabelGate } from './useLabelGate';
+import { useLive } from './useLive';
 import { useSubmit } from './useSubmit';
 
-interface ScannerModel extends ScanLog {
+export interface ScannerModel extends ScanLog {
+  /** Null once the run has left the phone. */
+  progress: ScanProgress | null;
+  van: WorkView['van'];
   undoError: string | null;
   clearUndoError: () => void;
   read: (text: string) => void;
@@ -24,7 +30,8 @@ interface ScannerModel extends ScanLog {
 }
 
 export function useScanner(target: ScanTarget): ScannerModel {
-  const { scanner } = useDriver();
+  const { scanner, work } = useDriver();
+  const view = useLive(work.view);
   const [log, setLog] = useState(EMPTY_SCAN_LOG);
   const [, runOffer] = useBusy();
   const { submit, error, clearError } = useSubmit();
@@ -55,6 +62,8 @@ export function useScanner(target: ScanTarget): ScannerModel {
 
   return {
     ...log,
+    progress: scanProgress(view, target),
+    van: view.van,
     undoError: error,
     clearUndoError: clearError,
     read,

@@ -1,6 +1,6 @@
 import { useDriver } from '@/contexts/DriverContext';
 import { destinationOf } from '@/domain/navigation/directions';
-import { runsOfToday } from '@/domain/work/today';
+import { runsOfToday, runToDrive } from '@/domain/work/today';
 import type { RunView, StopView } from '@/domain/work/view';
 import { useLive } from './useLive';
 import { useNow } from './useNow';
@@ -29,13 +29,11 @@ export function useToday(): Today {
   const position = useLive(tracking.position);
   const now = useNow();
   const runs = runsOfToday(view, now);
-  const lead =
-    view.activeRun ?? runs?.find(({ status }) => status === 'paused' || status === 'planned');
   return {
     now,
     driverName,
     runs,
-    leadRunId: lead?.id,
+    leadRunId: runToDrive(view, runs ?? [])?.id,
     nextStopOf: ({ stops }) => destinationOf(stops, position),
     downloadError,
     downloadedAt: view.downloaded?.at,

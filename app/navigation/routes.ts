@@ -3,7 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { KegEventKind } from '@/domain/model';
 import type { PhotoTarget } from '@/domain/photos/target';
-import type { ProblemSeed } from '@/hooks/useProblemForm';
+import type { ProblemSeed } from '@/domain/work/problems';
 
 export type TabRoutes = {
   Today: undefined;

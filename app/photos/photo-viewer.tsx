@@ -11,7 +11,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { FieldError } from '@/components/ui/FieldError';
 import { Loading } from '@/components/ui/Loading';
 import { PHOTO_TITLES } from '@/domain/photos/target';
-import { useIsRemovable, usePhoto } from '@/hooks/usePhoto';
+import { useIsRemovable } from '@/hooks/useIsRemovable';
+import { usePhoto } from '@/hooks/usePhoto';
 import { usePhotoActions } from '@/hooks/usePhotoActions';
 import { usePhotoSource } from '@/hooks/usePhotoSource';
 

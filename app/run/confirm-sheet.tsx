@@ -11,6 +11,7 @@ import { TextField } from '@/components/ui/TextField';
 import { NOTE_MAX_LENGTH } from '@/domain/work/records';
 import { nextToScan, talliesOf, type Tally } from '@/domain/work/stopProgress';
 import type { StopView } from '@/domain/work/view';
+import { SILENT_DELIVERY } from '@/domain/work/wording';
 import { useConfirmStop } from '@/hooks/useConfirmStop';
 import { useOnline } from '@/hooks/useOnline';
 
@@ -71,7 +72,7 @@ export function ConfirmSheet({
             colour={form.silent ? 'waiting' : 'primary'}
           />
           <Text variant="detail" className="flex-1">
-            {form.silent ? 'Silent delivery: the venue gets no notice.' : notice}
+            {form.silent ? SILENT_DELIVERY : notice}
           </Text>
         </View>
       )}

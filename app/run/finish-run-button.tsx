@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StopLinks } from '@/components/run/StopLinks';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { isMissed } from '@/domain/work/stopRules';
 import type { RunView } from '@/domain/work/view';
 
 interface FinishRunButtonProps {
@@ -15,7 +16,7 @@ export function FinishRunButton({ run, onFinish }: FinishRunButtonProps): ReactE
   const navigation = useNavigation();
   const [asking, setAsking] = useState(false);
   const ready = run.openStops.length === 0;
-  const missed = run.stops.filter(({ completedAt }) => !completedAt);
+  const missed = run.stops.filter(isMissed);
 
   function openStop(stopId: string): void {
     setAsking(false);

@@ -15,20 +15,15 @@ import { ISSUE_TYPES } from '@/domain/model';
 import { NOTE_MAX_LENGTH } from '@/domain/work/records';
 import { isOpen } from '@/domain/work/stopRules';
 import { ISSUE_TYPE_NAMES } from '@/domain/work/wording';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useProblemForm } from '@/hooks/useProblemForm';
-import { useStop } from '@/hooks/useStop';
 import { RunGone } from './run-gone';
 
 const TYPES = ISSUE_TYPES.map((value) => ({ value, label: ISSUE_TYPE_NAMES[value] }));
 
 export function LogProblemScreen({ navigation, route }: ScreenProps<'LogProblem'>): ReactElement {
   const { stopId, scannedText, skip = false } = route.params;
-  const stop = useStop(stopId)?.stop;
-  const { issueId, values, errors, busy, saved, unsaved, change, save, discard } = useProblemForm(
-    route.params,
-  );
-  const guard = useLeaveGuard(unsaved && stop !== undefined);
+  const form = useProblemForm(route.params);
+  const { stop, values, errors, saved, guard, change } = form;
 
   // Leaving waits for a render, by when the guard knows that nothing is unsaved.
   const runId = stop?.runId;
@@ -41,23 +36,14 @@ export function LogProblemScreen({ navigation, route }: ScreenProps<'LogProblem'
   const title = skip ? 'Skip stop' : 'Log problem';
   if (!stop) return <RunGone title={title} />;
 
-  // The field at fault may have scrolled out of view.
-  const toFix = [
-    errors.type && (skip ? 'reason' : 'type'),
-    errors.note && 'note',
-    errors.kegCode && 'keg',
-  ]
-    .filter(Boolean)
-    .join(' and the ');
-  const failure = toFix ? `Check the ${toFix}.` : errors.save;
   const actions = (
     <>
-      {failure && <Banner tone="bad" message={failure} className="w-full" />}
+      {form.summary && <Banner tone="bad" message={form.summary} className="w-full" />}
       <Button
         icon={skip ? 'play-skip-forward' : 'checkmark'}
         label={skip ? 'Skip this stop' : 'Save problem'}
-        busy={busy}
-        onPress={save}
+        busy={form.busy}
+        onPress={form.save}
         className="grow"
       />
     </>
@@ -96,7 +82,7 @@ export function LogProblemScreen({ navigation, route }: ScreenProps<'LogProblem'
         />
       )}
       <Card>
-        <IssuePhotos stopId={stopId} issueId={issueId} editable />
+        <IssuePhotos stopId={stopId} issueId={form.issueId} editable />
       </Card>
       {!skip && scannedText === undefined && (
         <KegPicker
@@ -111,10 +97,7 @@ export function LogProblemScreen({ navigation, route }: ScreenProps<'LogProblem'
         title={skip ? 'Discard this reason?' : 'Discard this problem?'}
         message="It has not been saved, so the dairy will not hear of it."
         onKeep={guard.stay}
-        onDiscard={() => {
-          discard();
-          guard.leave();
-        }}
+        onDiscard={guard.leave}
       />
     </Screen>
   );

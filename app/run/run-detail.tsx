@@ -7,7 +7,7 @@ import { StopCard } from '@/components/run/StopCard';
 import { VanTally } from '@/components/run/VanTally';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { isUnderWay } from '@/domain/work/runRules';
+import { isOver, isUnderWay } from '@/domain/work/runRules';
 import { useNow } from '@/hooks/useNow';
 import { useRunControls, type RunAction } from '@/hooks/useRunControls';
 import { useRunDetail } from '@/hooks/useRunDetail';
@@ -33,7 +33,6 @@ export function RunDetailScreen({ route, navigation }: ScreenProps<'RunDetail'>)
   const act = (action: RunAction): void => controls.act(action, runId);
   const scan = (kind: 'load' | 'unload'): void =>
     navigation.navigate('Scanner', { runId, stopId: null, kind });
-  const over = run.status === 'completed' || run.status === 'cancelled';
   const lastStep =
     van.full.length + van.empty.length > 0
       ? 'Unload the van when you are back at the dairy.'
@@ -65,7 +64,7 @@ export function RunDetailScreen({ route, navigation }: ScreenProps<'RunDetail'>)
           />
         )}
         <RunOverview run={run} />
-        <VanTally van={van} onScan={over ? undefined : scan} />
+        <VanTally van={van} onScan={isOver(run.status) ? undefined : scan} />
         {run.stops.map((stop) => (
           <View
             key={stop.id}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Screen } from '@/app/frame/screen';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { CodeField } from '@/components/scan/CodeField';
@@ -8,12 +8,9 @@ import { ScanTally } from '@/components/scan/ScanTally';
 import { NotSavedDialog } from '@/components/stop/NotSavedDialog';
 import { Button } from '@/components/ui/Button';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
-import { useDriver } from '@/contexts/DriverContext';
+import { isLogged, problemFrom } from '@/domain/work/problems';
 import { codeOf, type RefusedScan } from '@/domain/work/scanLog';
-import { scanProgress } from '@/domain/work/scanProgress';
 import { useCodeEntry } from '@/hooks/useCodeEntry';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useLive } from '@/hooks/useLive';
 import { useScanCamera } from '@/hooks/useScanCamera';
 import { useScanner } from '@/hooks/useScanner';
 import { RunGone } from './run-gone';
@@ -21,44 +18,28 @@ import { ScannerInput } from './scanner-input';
 
 export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): ReactElement {
   const { stopId, kind } = route.params;
-  const view = useLive(useDriver().work.view);
   const camera = useScanCamera();
   const scanner = useScanner(route.params);
-  const entry = useCodeEntry(scanner.enter);
-  const [choseTyping, setChoseTyping] = useState(false);
-
-  const noCamera = camera.state === 'denied' || camera.state === 'failed';
-  const typing = choseTyping || noCamera;
-  const untried = entry.value.trim();
-  const guard = useLeaveGuard(
-    typing && untried !== '' && !scanner.refused.some((scan) => scan.scannedText === untried),
-  );
+  const { typing, switchInput, field, guard } = useCodeEntry(scanner, camera);
 
   const title = `Scan to ${kind}`;
-  const progress = scanProgress(view, route.params);
+  const { progress } = scanner;
   if (!progress) return <RunGone title={title} />;
-  const { nextKind, issues } = progress;
+  const { nextKind } = progress;
 
   function takeOffer(scan: RefusedScan): void {
-    if (scan.offer === 'load_and_deliver') return scanner.loadAndDeliver(scan);
-    if (!stopId) return;
-    navigation.navigate('LogProblem', {
-      stopId,
-      type: 'other',
-      note: `Could not ${scan.target.kind}: ${scan.refusal.message}`,
-      kegId: scan.keg?.id,
-      scannedText: codeOf(scan),
-    });
+    if (scan.offer === 'load_and_deliver') scanner.loadAndDeliver(scan);
+    else if (stopId) navigation.navigate('LogProblem', problemFrom(scan, stopId));
   }
 
   const actions = (
     <>
-      {!noCamera && (
+      {switchInput && (
         <Button
           variant="outline"
           icon={typing ? 'qr-code' : 'keypad'}
           label={typing ? 'Camera' : 'Type code'}
-          onPress={() => setChoseTyping(!typing)}
+          onPress={switchInput}
           className="grow"
         />
       )}
@@ -82,14 +63,14 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
       <ScannerInput
         camera={camera}
         latest={scanner.latest}
-        codeField={typing ? <CodeField {...entry} autoFocus={choseTyping} /> : null}
+        codeField={typing ? <CodeField {...field} /> : null}
         onRead={scanner.read}
       />
       <ScanTally
         kind={kind}
         scanned={progress.scanned}
         expected={progress.expected}
-        van={stopId ? undefined : { full: view.van.full.length, empty: view.van.empty.length }}
+        van={stopId ? undefined : scanner.van}
       />
       <ScanList
         rows={progress.rows}
@@ -100,7 +81,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
             key={codeOf(scan)}
             scan={scan}
             isLatest={scan === scanner.latest}
-            problemLogged={issues.some(({ scannedText }) => scannedText === codeOf(scan))}
+            problemLogged={isLogged(scan, progress.issues)}
             onOffer={() => takeOffer(scan)}
             onDismiss={() => scanner.dismiss(scan)}
           />
@@ -111,7 +92,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
       <DiscardDialog
         visible={guard.asking}
         title="Discard this code?"
-        message={`You typed ${untried} but have not added it.`}
+        message={`You typed ${field.value.trim()} but have not added it.`}
         onKeep={guard.stay}
         onDiscard={guard.leave}
       />

@@ -14,14 +14,11 @@ import { StopNotices } from '@/components/stop/StopNotices';
 import { VenueHeading } from '@/components/stop/VenueHeading';
 import { Button } from '@/components/ui/Button';
 import { Toggle } from '@/components/ui/Toggle';
-import { useDriver } from '@/contexts/DriverContext';
-import { nextToScan, talliesOf, type Tally } from '@/domain/work/stopProgress';
+import { nextToScan, offersAt, talliesOf, type Tally } from '@/domain/work/stopProgress';
 import type { RunView, StopView } from '@/domain/work/view';
-import { useConversationWith } from '@/hooks/useConversationWith';
 import { useNow } from '@/hooks/useNow';
 import { useStop } from '@/hooks/useStop';
-import { useStopDraft } from '@/hooks/useStopDraft';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useStopWork } from '@/hooks/useStopWork';
 import { ConfirmSheet } from './confirm-sheet';
 import { RunGone } from './run-gone';
 import { StopActions } from './stop-actions';
@@ -38,20 +35,15 @@ interface StopWorkProps extends Pick<ScreenProps<'Stop'>, 'navigation'> {
 }
 
 function StopWork({ stop, run, navigation }: StopWorkProps): ReactElement {
-  const { work } = useDriver();
+  const work = useStopWork(stop);
   const now = useNow();
-  const conversationId = useConversationWith(stop.venue.contactId);
-  const [{ silent }, changeDraft] = useStopDraft(stop);
-  const { submit, error, clearError } = useSubmit();
   const [confirming, setConfirming] = useState(false);
 
   const { id: stopId, runId } = stop;
+  const { conversationId } = work;
   const tallies = talliesOf(stop);
-  const active = run.status === 'active';
-  const canScan = active && stop.status !== 'completed';
+  const offers = offersAt(stop, run.status);
 
-  const arrive = (): void => submit({ action: 'arrive', stopId });
-  const undo = (eventId: string): void => submit({ action: 'undo', eventId });
   function scan(kind: Tally['kind']): void {
     setConfirming(false);
     navigation.navigate('Scanner', { runId, stopId, kind });
@@ -65,7 +57,7 @@ function StopWork({ stop, run, navigation }: StopWorkProps): ReactElement {
     <StopActions
       stop={stop}
       run={run}
-      onArrive={arrive}
+      onArrive={work.arrive}
       onConfirm={() => setConfirming(true)}
       onBackToRun={backToRun}
     />
@@ -74,7 +66,7 @@ function StopWork({ stop, run, navigation }: StopWorkProps): ReactElement {
   return (
     <Screen
       title={`Stop ${stop.position} of ${run.stops.length}`}
-      onRefresh={work.retryNow}
+      onRefresh={work.refresh}
       actions={actions}
     >
       <VenueHeading stop={stop} now={now} />
@@ -98,29 +90,34 @@ function StopWork({ stop, run, navigation }: StopWorkProps): ReactElement {
           <CountCard
             key={tally.kind}
             {...tally}
-            isNext={stop.status === 'arrived' && canScan && tally.kind === nextToScan(stop)}
-            onScan={canScan ? () => scan(tally.kind) : undefined}
+            isNext={stop.status === 'arrived' && offers.scan && tally.kind === nextToScan(stop)}
+            onScan={offers.scan ? () => scan(tally.kind) : undefined}
           />
         ))}
       </View>
       <PickupPhotos stop={stop} />
-      {active && !stop.completedAt && (
+      {offers.silence && (
         <Toggle
           label="Silent delivery"
           hint="The venue gets no notice"
-          value={silent}
-          onChange={(on) => changeDraft({ silent: on })}
+          value={work.silent}
+          onChange={work.setSilent}
         />
       )}
       {tallies.map(({ kind }) => (
-        <ScannedKegs key={kind} kind={kind} scans={stop.scans} onUndo={active ? undo : undefined} />
+        <ScannedKegs
+          key={kind}
+          kind={kind}
+          scans={stop.scans}
+          onUndo={offers.undo ? work.undo : undefined}
+        />
       ))}
       {stop.issues.map((issue) => (
         <IssueCard key={issue.id} issue={issue}>
-          <IssuePhotos stopId={stopId} issueId={issue.id} editable={false} />
+          <IssuePhotos stopId={stopId} issueId={issue.id} />
         </IssueCard>
       ))}
-      {active && stop.status === 'pending' && (
+      {offers.skip && (
         <Button
           compact
           variant="outline"
@@ -130,7 +127,7 @@ function StopWork({ stop, run, navigation }: StopWorkProps): ReactElement {
         />
       )}
 
-      <NotSavedDialog reason={error} onClose={clearError} />
+      <NotSavedDialog reason={work.error} onClose={work.clearError} />
       {confirming && (
         <ConfirmSheet
           stop={stop}

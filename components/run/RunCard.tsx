@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { localDate } from '@/domain/dates';
 import { countOf } from '@/domain/plurals';
 import { isUnderWay } from '@/domain/work/runRules';
-import { isOverdue } from '@/domain/work/stopRules';
+import { isOverdueOn } from '@/domain/work/stopRules';
 import type { RunView, StopView } from '@/domain/work/view';
 import { missedOf, progressOf, RunProgress } from './RunProgress';
 import { RunStatusPill } from './StatusPills';
@@ -27,7 +27,7 @@ interface RunCardProps {
 export function RunCard({ run, nextStop, now, lead, onOpen, onStart }: RunCardProps): ReactElement {
   const { name, status, stops, plannedDeliver, plannedCollect } = run;
   const variant = lead ? 'primary' : 'outline';
-  const late = status === 'cancelled' ? 0 : stops.filter((stop) => isOverdue(stop, now)).length;
+  const late = stops.filter((stop) => isOverdueOn(status, stop, now)).length;
   const warning = late > 0 && `${countOf(late, 'stop')} overdue`;
   const missed = missedOf(run);
   const otherDay = run.date !== localDate(now) && longDate(run.date);

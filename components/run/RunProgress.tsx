@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { countOf } from '@/domain/plurals';
-import { isOpen } from '@/domain/work/stopRules';
+import { isMissed } from '@/domain/work/stopRules';
 import type { RunView } from '@/domain/work/view';
 
 const stopsDone = ({ stops, openStops }: RunView): number => stops.length - openStops.length;
@@ -13,7 +13,7 @@ export function progressOf(run: RunView): string {
 
 /** Skipped and problem stops count as progress, so a full bar can hide them. */
 export function missedOf({ stops }: RunView): string | null {
-  const missed = stops.filter((stop) => !isOpen(stop) && !stop.completedAt).length;
+  const missed = stops.filter(isMissed).length;
   return missed > 0 ? `${countOf(missed, 'stop')} not completed` : null;
 }
 

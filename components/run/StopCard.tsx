@@ -9,7 +9,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import type { RunStatus } from '@/domain/model';
 import { countOf } from '@/domain/plurals';
-import { countsDiffer, isOpen, isOverdue } from '@/domain/work/stopRules';
+import { countsDiffer, isOpen, isOverdueOn } from '@/domain/work/stopRules';
 import type { StopView } from '@/domain/work/view';
 import { runLooks, stopLook } from './StatusPills';
 import { WarningLine } from './WarningLine';
@@ -38,9 +38,8 @@ export function StopCard({
   onOpen,
   onLogOverdue,
 }: StopCardProps): ReactElement {
-  // Nobody is waiting at a stop that the dairy has called off, so it is never late.
   const calledOff = runStatus === 'cancelled' && isOpen(stop);
-  const overdue = !calledOff && isOverdue(stop, now);
+  const overdue = isOverdueOn(runStatus, stop, now);
   const status = calledOff
     ? { ...runLooks.cancelled, tone: 'neutral' as const }
     : stopLook(stop, now);

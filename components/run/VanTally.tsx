@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { vanLoad } from '@/components/format';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { WorkView } from '@/domain/work/view';
@@ -15,9 +16,7 @@ export function VanTally({ van, onScan }: VanTallyProps): ReactElement {
     <View className="flex-row flex-wrap items-center gap-2">
       <View accessible className="grow">
         <Text variant="label">On the van</Text>
-        <Text variant="strong">
-          {van.full.length} full · {van.empty.length} empty
-        </Text>
+        <Text variant="strong">{vanLoad(van)}</Text>
       </View>
       {onScan && (
         <View className="flex-row gap-2">

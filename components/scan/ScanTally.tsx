@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { vanLoad } from '@/components/format';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { KegEventKind } from '@/domain/model';
 import { countOf } from '@/domain/plurals';
+import type { WorkView } from '@/domain/work/view';
 import { SCAN_VERBS } from '@/domain/work/wording';
 import { kindLooks } from './looks';
 
@@ -11,7 +13,7 @@ interface ScanTallyProps {
   kind: KegEventKind;
   scanned: number;
   expected: number;
-  van?: { full: number; empty: number };
+  van?: WorkView['van'];
 }
 
 function remainder(scanned: number, expected: number): string {
@@ -41,7 +43,7 @@ export function ScanTally({ kind, scanned, expected, van }: ScanTallyProps): Rea
       />
       {van && (
         <Text variant="detail" className="pt-1">
-          On the van: {van.full} full · {van.empty} empty
+          On the van: {vanLoad(van)}
         </Text>
       )}
     </View>

@@ -6,6 +6,7 @@ import { SyncStatePill } from '@/components/ui/SyncStatePill';
 import { Text } from '@/components/ui/Text';
 import { confirmSyncState } from '@/domain/work/stopProgress';
 import type { StopView } from '@/domain/work/view';
+import { SILENT_DELIVERY } from '@/domain/work/wording';
 
 export function ConfirmedCard({ stop }: { stop: StopView }): ReactElement | null {
   if (!stop.completedAt) return null;
@@ -20,9 +21,7 @@ export function ConfirmedCard({ stop }: { stop: StopView }): ReactElement | null
         </Text>
         <SyncStatePill state={state} />
       </View>
-      <Text variant="detail">
-        {stop.silent ? 'Silent delivery: the venue gets no notice.' : notice}
-      </Text>
+      <Text variant="detail">{stop.silent ? SILENT_DELIVERY : notice}</Text>
     </Card>
   );
 }

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
-import { looseCode, normaliseCode } from '@/domain/kegCodes';
+import { normaliseCode } from '@/domain/kegCodes';
+import { suggestCodes } from '@/domain/work/problems';
 import type { StopView } from '@/domain/work/view';
 
 const SUGGESTIONS_MAX = 6;
@@ -17,9 +18,7 @@ interface KegPickerProps {
 
 /** Any of the dairy's kegs can be typed. Those of this stop are a tap away. */
 export function KegPicker({ stop, value, error, onChange }: KegPickerProps): ReactElement {
-  const kegs = [...stop.scans.map(({ keg }) => keg).reverse(), ...stop.kegsAtVenue];
-  const choices = [...new Set(kegs.map(({ code }) => code))]
-    .filter((code) => looseCode(code).includes(looseCode(value)))
+  const choices = suggestCodes(stop, value)
     .slice(0, SUGGESTIONS_MAX)
     .map((code) => ({ value: code, label: code }));
 

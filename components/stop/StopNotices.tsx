@@ -3,7 +3,8 @@ import { timeOfDay } from '@/components/format';
 import { Banner } from '@/components/ui/Banner';
 import { countOf } from '@/domain/plurals';
 import { refusalFor } from '@/domain/work/runRules';
-import { isOverdue } from '@/domain/work/stopRules';
+import { uncountedScansAt } from '@/domain/work/stopProgress';
+import { isOverdueOn } from '@/domain/work/stopRules';
 import type { RunView, StopView } from '@/domain/work/view';
 
 interface StopNoticesProps {
@@ -16,8 +17,7 @@ interface StopNoticesProps {
 /** What the driver should know before working at this stop. */
 export function StopNotices({ stop, run, now, onLogOverdue }: StopNoticesProps): ReactElement {
   const active = run.status === 'active';
-  const countedKegs = new Set(stop.scans.flatMap(({ counted, keg }) => (counted ? keg.id : [])));
-  const uncounted = stop.scans.filter(({ keg }) => !countedKegs.has(keg.id)).length;
+  const uncounted = uncountedScansAt(stop).length;
   return (
     <>
       {!active && (
@@ -26,7 +26,7 @@ export function StopNotices({ stop, run, now, onLogOverdue }: StopNoticesProps):
           message={refusalFor(run).message}
         />
       )}
-      {isOverdue(stop, now) && run.status !== 'cancelled' && (
+      {isOverdueOn(run.status, stop, now) && (
         <Banner
           tone="bad"
           message={`The delivery window ended at ${timeOfDay(stop.windowEnd)}.`}

@@ -2,6 +2,7 @@
 import type { Coordinates, KegEventKind } from '@/domain/model';
 import { destinationOf } from '@/domain/navigation/directions';
 import { nextToScan } from '@/domain/work/stopProgress';
+import { runToDrive } from '@/domain/work/today';
 import type { RunView, ScanRow, StopView, WorkView } from '@/domain/work/view';
 import type { DairySide } from './deskTypes';
 
@@ -51,11 +52,7 @@ export function situationOf(
 ): Situation {
   const runs = [...view.runs.values()];
   const shownStop = view.stops.get(screen.stopId ?? '');
-  const run =
-    view.runs.get(shownStop?.runId ?? screen.runId ?? '') ??
-    view.activeRun ??
-    runs.find(({ status }) => status === 'paused' || status === 'planned') ??
-    null;
+  const run = view.runs.get(shownStop?.runId ?? screen.runId ?? '') ?? runToDrive(view, runs);
   const atDairy = screen.kind === 'load' || screen.kind === 'unload';
   const stop = atDairy ? null : (shownStop ?? destinationOf(run?.stops ?? [], position));
 

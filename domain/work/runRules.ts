@@ -21,6 +21,10 @@ export function isUnderWay(run: Run): boolean {
   return run.status === 'active' || run.status === 'paused';
 }
 
+export function isOver(status: RunStatus): boolean {
+  return status === 'completed' || status === 'cancelled';
+}
+
 export function changeRun(
   state: WorkState,
   run: Run,

@@ -1,5 +1,5 @@
-import type { SyncState } from '@/domain/model';
-import type { StopView } from './view';
+import type { RunStatus, Stop, SyncState } from '@/domain/model';
+import type { ScanRow, StopView } from './view';
 
 export interface Tally {
   kind: 'deliver' | 'collect';
@@ -17,6 +17,26 @@ export function talliesOf(stop: StopView): Tally[] {
 /** Full kegs go in before empties come out. */
 export function nextToScan(stop: StopView): Tally['kind'] | null {
   return talliesOf(stop).find(({ expected, scanned }) => scanned < expected)?.kind ?? null;
+}
+
+/** What Stop lets the driver do just now. */
+export function offersAt(
+  stop: Stop,
+  runStatus: RunStatus,
+): Record<'scan' | 'undo' | 'silence' | 'skip', boolean> {
+  const active = runStatus === 'active';
+  return {
+    scan: active && stop.status !== 'completed',
+    undo: active,
+    silence: active && !stop.completedAt,
+    skip: active && stop.status === 'pending',
+  };
+}
+
+/** Scans that did not count, unless another scan of the same keg here did. */
+export function uncountedScansAt({ scans }: StopView): ScanRow[] {
+  const countedKegs = new Set(scans.flatMap(({ counted, keg }) => (counted ? keg.id : [])));
+  return scans.filter(({ keg }) => !countedKegs.has(keg.id));
 }
 
 /** For a stop that has been confirmed. */

@@ -1,5 +1,5 @@
 import { refusal } from '@/domain/errors';
-import type { Issue, Stop } from '@/domain/model';
+import type { Issue, RunStatus, Stop } from '@/domain/model';
 import type { RecordOf } from './records';
 import type { Changes, Decision, WorkState } from './state';
 
@@ -17,6 +17,16 @@ export function isOpen(stop: Stop): boolean {
 
 export function isOverdue(stop: Stop, now: Date): boolean {
   return isOpen(stop) && now.toISOString() > stop.windowEnd;
+}
+
+/** Nobody is waiting at a stop that the dairy has called off, so it is never overdue. */
+export function isOverdueOn(runStatus: RunStatus, stop: Stop, now: Date): boolean {
+  return runStatus !== 'cancelled' && isOverdue(stop, now);
+}
+
+/** Skipped, or left as a problem, and never confirmed. */
+export function isMissed(stop: Stop): boolean {
+  return !isOpen(stop) && !stop.completedAt;
 }
 
 export function countsDiffer(stop: Stop, { delivered, collected }: KegCounts): boolean {

@@ -1,5 +1,5 @@
 import { addDays, localDate } from '@/domain/dates';
-import { isUnderWay } from './runRules';
+import { isOver, isUnderWay } from './runRules';
 import type { RunView, WorkView } from './view';
 
 /**
@@ -24,6 +24,11 @@ export function runsOfToday(view: WorkView, now: Date): RunView[] | null {
   const coversToday = downloaded?.date === today || downloaded?.date === addDays(today, -1);
   if (listed.length === 0 && !coversToday) return null;
   return listed.sort((a, b) => sortKey(a).localeCompare(sortKey(b)));
+}
+
+/** The active run, or else the first of `runs` that can be started or resumed. */
+export function runToDrive({ activeRun }: WorkView, runs: RunView[]): RunView | null {
+  return activeRun ?? runs.find(({ status }) => !isOver(status)) ?? null;
 }
 
 function sortKey({ date, stops, name }: RunView): string {

@@ -18,6 +18,8 @@ export const SCAN_VERBS: Record<KegEventKind, string> = {
   unload: 'unloaded',
 };
 
+export const SILENT_DELIVERY = 'Silent delivery: the venue gets no notice.';
+
 const TITLES = {
   start: 'Run started',
   pause: 'Run paused',

@@ -1,12 +1,13 @@
 import { Command } from 'commander';
 import { SetupError } from '@/server/settings';
+import { addDairyCommands } from './commands/dairies';
 import { addDriverCommands } from './commands/drivers';
 import { addImportCommands } from './commands/imports';
 import { addKegCommands } from './commands/kegs';
 import { addLabelCommand } from './commands/labels';
 import { addMessageCommands } from './commands/messages';
+import { addMigrateCommand } from './commands/migrate';
 import { addRunCommands } from './commands/runs';
-import { addSetupCommands } from './commands/setup';
 import { printFailure } from './commands/terminal';
 import { addVenueCommands } from './commands/venues';
 import { OperatorError } from './errors';
@@ -35,7 +36,8 @@ const program = new Command('npm run operator --')
   .configureOutput({ outputError: (message) => printFailure(message.trim()) })
   .addHelpText('after', FIRST_STEPS);
 
-addSetupCommands(program);
+addMigrateCommand(program);
+addDairyCommands(program);
 addDriverCommands(program);
 addImportCommands(program);
 addVenueCommands(program);

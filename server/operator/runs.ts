@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { RunStatus } from '@/domain/model';
+import { isOver } from '@/domain/work/runRules';
 import { inTransaction } from '@/server/db/transaction';
 import type { Dairy } from './directory';
 import { OperatorError, quoted } from './errors';
@@ -34,7 +35,7 @@ export function cancelRun(
         `${dairy.name} has no run called ${quoted(name)} on ${day}.${choice}`,
       );
     }
-    if (run.was === 'completed' || run.was === 'cancelled') {
+    if (isOver(run.was)) {
       throw new OperatorError(`${run.name} on ${day} is already ${run.was}.`);
     }
     await db.query("UPDATE runs SET status = 'cancelled' WHERE id = $1", [run.id]);

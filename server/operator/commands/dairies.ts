@@ -1,12 +1,9 @@
 import type { Command } from 'commander';
-import { countOf } from '@/domain/plurals';
-import { migrate, unusableDatabase } from '@/server/migrate';
 import { addDairy, updateDairy, type NewDairy } from '@/server/operator/accounts';
 import { listDairies } from '@/server/operator/directory';
 import { OperatorError } from '@/server/operator/errors';
 import { readAvatarUrl, readName } from '@/server/operator/values/text';
 import { readTimeZone } from '@/server/operator/values/zone';
-import { readDatabaseUrl } from '@/server/settings';
 import { withDairy, withDatabase } from './database';
 import {
   checkedOption,
@@ -28,15 +25,7 @@ function detailsOf({ name, timeZone, contact, contactAvatar }: DairyOptions): Ne
   return { name, timeZone, contactName: contact, contactAvatarUrl: contactAvatar };
 }
 
-export function addSetupCommands(program: Command): void {
-  program
-    .command('migrate')
-    .description('set up an empty database, or bring one up to date')
-    .action(async () => {
-      const ran = await migrate(readDatabaseUrl(process.env)).catch(unusableDatabase);
-      print(`Ran ${countOf(ran.length, 'migration')}. The database is up to date.`);
-    });
-
+export function addDairyCommands(program: Command): void {
   const dairy = program.command('dairy').description('add, change and list dairies');
 
   const withDetails = (name: string, option: typeof checkedOption) =>
