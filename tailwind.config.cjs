@@ -6,7 +6,7 @@ module.exports = {
   // A weight is chosen by its family: font-regular, font-strong or font-heavy.
   corePlugins: { fontWeight: false },
   theme: {
-    colors: { transparent: 'transparent', ...require('./theme/colours.json') },
+    colors: require('./theme/colours.json'),
     extend: {
       fontFamily: {
         regular: ['Inter_400Regular'],

@@ -28,7 +28,7 @@ interface AppParts {
 export function createApp({ launching, views }: AppParts): ComponentType {
   void SplashScreen.preventAutoHideAsync();
 
-  return function Kegaroo() {
+  return function Kegaroo(): ReactElement {
     return (
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
         <SafeAreaProvider>

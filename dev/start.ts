@@ -3,7 +3,7 @@ import path from 'node:path';
 import { SetupError } from '@/server/settings';
 import { requirePostgres } from './launch/database';
 import { startExpo } from './launch/expo';
-import { startHost } from './launch/host';
+import { startHost, type Host } from './launch/host';
 import { requireFreePort } from './launch/ports';
 import { LOOPBACK, readDevSettings } from './launch/settings';
 import logins from './logins.json' with { type: 'json' };
@@ -30,7 +30,7 @@ async function start(): Promise<void> {
 
   console.log('Getting the demo ready and bundling the app. The first time takes a minute or so.');
   const expo = await startExpo(apiUrl);
-  const startServer = async () => {
+  const startServer = async (): Promise<Host> => {
     const router = api.valhallaUrl ? null : await startDevRouter();
     if (router) running.push(router);
     api.valhallaUrl ??= router?.url;

@@ -7,7 +7,7 @@ import { hasWorkWaiting, type HistoryState } from '@/services/history/historySer
 import { useLive } from './useLive';
 import { usePaging, type Paging } from './usePaging';
 
-interface HistoryScreenData extends HistoryState {
+interface HistoryModel extends HistoryState {
   /** Some of the driver's work has yet to reach the server, so the figures leave it out. */
   workWaiting: boolean;
   refresh: () => Promise<void>;
@@ -15,7 +15,7 @@ interface HistoryScreenData extends HistoryState {
   more: Paging | null;
 }
 
-export function useHistory(): HistoryScreenData {
+export function useHistory(): HistoryModel {
   const { history: service, work } = useDriver();
   const { device } = useAppServices();
   const focused = useIsFocused();

@@ -6,7 +6,7 @@ import { useLive } from './useLive';
 // About two screens of contacts.
 const SEARCH_FROM = 10;
 
-interface InboxScreenData {
+interface InboxModel {
   /** Null until the first download. */
   rows: InboxRow[] | null;
   drafts: Readonly<Record<string, string>>;
@@ -17,7 +17,7 @@ interface InboxScreenData {
   refresh: () => Promise<void>;
 }
 
-export function useInbox(): InboxScreenData {
+export function useInbox(): InboxModel {
   const { chat } = useDriver();
   const conversations = useLive(chat.conversations);
   const outgoing = useLive(chat.outgoing);

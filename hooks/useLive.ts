@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
+import type { Unsubscribe } from '@/services/device/types';
 import type { Readable } from '@/services/store';
 
-const ignoreChanges = () => () => {};
+const ignoreChanges = (): Unsubscribe => () => {};
 
 /**
  * Reads a service's state, and follows it only while this screen is in front, so that a scan does

@@ -7,7 +7,7 @@ import { newestIn, threadRows, type ThreadRow } from '@/domain/chat/thread';
 import { useLive } from './useLive';
 import { usePaging, type Paging } from './usePaging';
 
-interface ThreadScreenData {
+interface ThreadModel {
   conversation: Conversation | undefined;
   /** Newest first. */
   rows: ThreadRow[];
@@ -19,7 +19,7 @@ interface ThreadScreenData {
   older: Paging | null;
 }
 
-export function useThread(conversationId: string): ThreadScreenData {
+export function useThread(conversationId: string): ThreadModel {
   const { chat } = useDriver();
   const { activity } = useAppServices().device;
   const focused = useIsFocused();

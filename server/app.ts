@@ -36,7 +36,7 @@ export interface App {
 export async function createApp(dependencies: Dependencies): Promise<App> {
   const { settings, logger, tokens } = dependencies;
   const features: Feature[] = [];
-  const close = async () => {
+  const close = async (): Promise<void> => {
     await Promise.all(features.map((feature) => feature.close?.()));
   };
   try {

@@ -8,7 +8,7 @@ import workspace from './package.json';
 
 const root = join(import.meta.dirname, '..');
 const dist = join(root, 'dist');
-const writeJson = (file: string, value: object) =>
+const writeJson = (file: string, value: object): Promise<void> =>
   writeFile(join(dist, file), `${JSON.stringify(value, null, 2)}\n`);
 
 await rm(dist, { recursive: true, force: true });

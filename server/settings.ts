@@ -11,12 +11,12 @@ const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'
 const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
 const subnet = z.union([z.cidrv4(), z.cidrv6()]);
 
-function wholeNumber(min: number, max: number) {
+function wholeNumber(min: number, max: number): z.ZodType<number> {
   const error = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number(error).int(error).min(min, error).max(max, error);
 }
 
-function webAddress(example: string) {
+function webAddress(example: string): z.ZodURL {
   return z.url({ protocol: /^https?$/, error: `must be an address such as ${example}` });
 }
 

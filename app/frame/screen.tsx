@@ -8,8 +8,8 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar } from '@/components/ui/ActionBar';
-import { Header } from '@/components/ui/Header';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { OfflineBanner } from './offline-banner';
 import { SyncStatus } from './sync-status';
 
@@ -62,7 +62,7 @@ export function Screen({
         className="flex-1 bg-page"
         style={{ paddingBottom: isTab || actions ? 0 : insets.bottom }}
       >
-        <Header
+        <TitleBar
           title={title}
           subtitle={subtitle}
           onBack={isTab ? undefined : navigation.goBack}

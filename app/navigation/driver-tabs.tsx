@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { HistoryScreen } from '@/app/tabs/history';
-import { MessagesScreen } from '@/app/tabs/messages';
-import { ProfileScreen } from '@/app/tabs/profile';
-import { TodayScreen } from '@/app/tabs/today';
+import { HistoryTab } from '@/app/tabs/history';
+import { MessagesTab } from '@/app/tabs/messages';
+import { ProfileTab } from '@/app/tabs/profile';
+import { TodayTab } from '@/app/tabs/today';
 import { badgeCount } from '@/components/format';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useUnreadCount } from '@/hooks/useUnreadCount';
@@ -39,10 +39,10 @@ export function DriverTabs(): ReactElement {
         ),
       })}
     >
-      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Today" component={TodayTab} />
       <Tab.Screen
         name="Messages"
-        component={MessagesScreen}
+        component={MessagesTab}
         options={
           unread > 0
             ? {
@@ -52,8 +52,8 @@ export function DriverTabs(): ReactElement {
             : {}
         }
       />
-      <Tab.Screen name="History" component={HistoryScreen} />
-      <Tab.Screen name="Profile" component={ProfileScreen} />
+      <Tab.Screen name="History" component={HistoryTab} />
+      <Tab.Screen name="Profile" component={ProfileTab} />
     </Tab.Navigator>
   );
 }

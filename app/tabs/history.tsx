@@ -15,7 +15,7 @@ import { useBusy } from '@/hooks/useBusy';
 import { useHistory } from '@/hooks/useHistory';
 import { useNow } from '@/hooks/useNow';
 
-export function HistoryScreen(): ReactElement {
+export function HistoryTab(): ReactElement {
   const { history, error, workWaiting, refresh, more } = useHistory();
   const [retrying, run] = useBusy();
   const now = useNow();

@@ -12,7 +12,7 @@ import { useBusy } from '@/hooks/useBusy';
 import { useInbox } from '@/hooks/useInbox';
 import { useNow } from '@/hooks/useNow';
 
-export function MessagesScreen({ navigation }: TabProps<'Messages'>): ReactElement {
+export function MessagesTab({ navigation }: TabProps<'Messages'>): ReactElement {
   const { rows, drafts, error, searchable, query, setQuery, refresh } = useInbox();
   const [retrying, run] = useBusy();
   const now = useNow();

@@ -11,7 +11,7 @@ import { useAppServices } from '@/contexts/AppServicesContext';
 import { useDriver } from '@/contexts/DriverContext';
 import { useLive } from '@/hooks/useLive';
 
-export function ProfileScreen(): ReactElement {
+export function ProfileTab(): ReactElement {
   const { appVersion } = useAppServices().device;
   const { displayName, avatarUrl, dairy, vehicleRego } = useLive(useDriver().profile);
   const [signingOut, setSigningOut] = useState(false);

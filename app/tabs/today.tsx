@@ -21,7 +21,7 @@ function greeting(now: Date, name: string): string {
   return `${now.getHours() < 17 ? 'Afternoon' : 'Evening'}, ${firstName}`;
 }
 
-export function TodayScreen({ navigation }: TabProps<'Today'>): ReactElement {
+export function TodayTab({ navigation }: TabProps<'Today'>): ReactElement {
   const {
     now,
     driverName,

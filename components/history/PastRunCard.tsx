@@ -9,7 +9,13 @@ import type { PastRun } from '@/domain/history/stats';
 import { countOf } from '@/domain/plurals';
 import type { Colour } from '@/theme/palette';
 
-function Fact({ icon, colour, text }: { icon: IconName; colour: Colour; text: string }) {
+interface FactProps {
+  icon: IconName;
+  colour: Colour;
+  text: string;
+}
+
+function Fact({ icon, colour, text }: FactProps): ReactElement {
   return (
     <View className="min-w-[50%] flex-row items-center gap-1.5 py-0.5 pr-1">
       <Icon name={icon} size={16} colour={colour} />

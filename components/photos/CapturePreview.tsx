@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Header } from '@/components/ui/Header';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { PhotoImage } from './PhotoImage';
 
 interface CapturePreviewProps {
@@ -25,7 +25,7 @@ export function CapturePreview({
 }: CapturePreviewProps): ReactElement {
   return (
     <View className="absolute inset-0 bg-scrim">
-      <Header title="Check your photo" onBack={onClose} />
+      <TitleBar title="Check your photo" onBack={onClose} />
       <View className="flex-1">
         <PhotoImage uri={uri} label="The photo that you just took" fit="contain" />
       </View>

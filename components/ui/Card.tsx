@@ -5,7 +5,6 @@ const borders = {
   neutral: 'border-line',
   primary: 'border-primary/70',
   good: 'border-good/60',
-  waiting: 'border-waiting/60',
   bad: 'border-alarm',
 };
 

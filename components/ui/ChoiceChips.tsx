@@ -14,13 +14,13 @@ interface ChoiceChipsProps<Value> {
   /** Keeps the label for screen readers only. */
   hideLabel?: boolean;
   choices: readonly Choice<Value>[];
-  value: Value | null | undefined;
+  value: Value | null;
   onChange: (value: Value) => void;
   error?: string | null;
 }
 
 /** One choice among a few, all in view. Choosing one moves none of them. */
-export function ChoiceChips<Value extends string | number | null>({
+export function ChoiceChips<Value extends string | number>({
   label,
   hideLabel = false,
   choices,
@@ -40,7 +40,7 @@ export function ChoiceChips<Value extends string | number | null>({
           const chosen = choice.value === value;
           return (
             <Pressable
-              key={String(choice.value)}
+              key={choice.value}
               role="radio"
               aria-label={choice.label}
               aria-checked={chosen}

@@ -7,7 +7,7 @@ interface EmptyStateProps {
   icon: IconName;
   title: string;
   /** What to do next. */
-  message?: string;
+  message: string;
   /** Buttons. */
   children?: ReactNode;
   className?: string;
@@ -28,11 +28,9 @@ export function EmptyState({
       <Text variant="heading" className="text-center">
         {title}
       </Text>
-      {message ? (
-        <Text variant="detail" className="text-center">
-          {message}
-        </Text>
-      ) : null}
+      <Text variant="detail" className="text-center">
+        {message}
+      </Text>
       {children ? <View className="gap-2.5 self-stretch pt-2">{children}</View> : null}
     </View>
   );

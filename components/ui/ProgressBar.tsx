@@ -7,7 +7,6 @@ interface ProgressBarProps {
   value: number;
   max: number;
   colour?: Colour;
-  className?: string;
 }
 
 export function ProgressBar({
@@ -15,7 +14,6 @@ export function ProgressBar({
   value,
   max,
   colour = 'primary',
-  className = '',
 }: ProgressBarProps): ReactElement {
   const percent = value >= max ? 100 : Math.round((value / max) * 100);
   return (
@@ -26,7 +24,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className={`h-2 overflow-hidden rounded-full bg-raised ${className}`}
+      className="h-2 overflow-hidden rounded-full bg-raised"
     >
       <View
         className="h-full rounded-full"

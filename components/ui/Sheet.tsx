@@ -12,7 +12,7 @@ interface SheetProps {
   /** Called by the close button, the scrim and Android's back button. */
   onClose: () => void;
   /** Buttons, stacked and pinned under the content. */
-  actions?: ReactNode;
+  actions: ReactNode;
   /** Pass false when the content is a list that scrolls by itself. */
   scroll?: boolean;
   children: ReactNode;
@@ -43,11 +43,9 @@ export function Sheet({
         ) : (
           children
         )}
-        {actions ? (
-          <View className="gap-2.5 px-5 pt-3">
-            <DoubleTapGuard>{actions}</DoubleTapGuard>
-          </View>
-        ) : null}
+        <View className="gap-2.5 px-5 pt-3">
+          <DoubleTapGuard>{actions}</DoubleTapGuard>
+        </View>
       </View>
     </Overlay>
   );

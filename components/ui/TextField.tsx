@@ -5,7 +5,7 @@ import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   /** Keeps the label for screen readers only. */
   hideLabel?: boolean;
@@ -26,8 +26,6 @@ export function TextField({
   countTo,
   trailing,
   className = '',
-  onFocus,
-  onBlur,
   ...input
 }: TextFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
@@ -48,14 +46,8 @@ export function TextField({
           keyboardAppearance="dark"
           maxFontSizeMultiplier={2}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           className={`min-w-0 flex-1 px-0 py-3 font-regular text-[16px] text-ink web:outline-none ${input.multiline ? 'max-h-40 min-h-24' : 'min-h-14'}`}
           {...input}
         />

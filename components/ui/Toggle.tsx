@@ -5,7 +5,7 @@ import { Text } from './Text';
 
 interface ToggleProps {
   label: string;
-  hint?: string;
+  hint: string;
   value: boolean;
   onChange: (value: boolean) => void;
 }
@@ -23,7 +23,7 @@ export function Toggle({ label, hint, value, onChange }: ToggleProps): ReactElem
     >
       <View className="flex-1">
         <Text variant="heading">{label}</Text>
-        {hint ? <Text variant="detail">{hint}</Text> : null}
+        <Text variant="detail">{hint}</Text>
       </View>
       <View
         className={`h-8 w-14 justify-center rounded-full border px-1 ${value ? 'items-end border-primary bg-primary' : 'items-start border-control bg-raised'}`}

@@ -61,7 +61,7 @@ export async function readDairySide(
     detail,
     at,
   });
-  const counts = (delivered: number, collected: number) =>
+  const counts = (delivered: number, collected: number): string =>
     `${delivered} delivered, ${collected} collected`;
 
   return {

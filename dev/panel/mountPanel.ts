@@ -2,7 +2,7 @@ import './panel.css';
 import './sections.css';
 import './stage.css';
 import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
-import { createElement } from 'react';
+import { createElement, type ReactElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { StackRoutes } from '@/app/navigation/routes';
@@ -45,7 +45,7 @@ export function mountPanel({ device, camera, navigationRef }: PanelParts): Launc
   keepDayReady(launching);
 
   const props = { launching, hand, screens: followScreens(navigationRef, hand) };
-  const DemoPanel = () => createElement(Panel, props);
+  const DemoPanel = (): ReactElement => createElement(Panel, props);
   AppRegistry.registerComponent('demoPanel', () => DemoPanel);
   AppRegistry.runApplication('demoPanel', { rootTag: setStage() });
   return launching;

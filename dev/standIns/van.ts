@@ -30,11 +30,11 @@ export function takeOverLocation(home: Coordinates): void {
 }
 
 /** Resolves once the van is parked at the end of the path, or something else has moved it. */
-export async function driveVan(path: Coordinates[], speed = METRES_A_SECOND): Promise<void> {
+export async function driveVan(path: Coordinates[]): Promise<void> {
   const mine = ++journey;
   const start = vanPosition.getState();
   const end = path.at(-1);
-  for (const step of stepsAlong(start ? [start, ...path] : path, speed)) {
+  for (const step of stepsAlong(start ? [start, ...path] : path)) {
     vanPosition.setState(step, true);
     await new Promise((resolve) => setTimeout(resolve, STEP_MS));
     if (journey !== mine) return;
@@ -42,8 +42,8 @@ export async function driveVan(path: Coordinates[], speed = METRES_A_SECOND): Pr
   if (end) parkVan(end);
 }
 
-function* stepsAlong(path: Coordinates[], speed: number): Generator<VanPosition> {
-  const stride = (speed * STEP_MS) / 1_000;
+function* stepsAlong(path: Coordinates[]): Generator<VanPosition> {
+  const stride = (METRES_A_SECOND * STEP_MS) / 1_000;
   let along = stride;
   for (const [index, to] of path.entries()) {
     const from = path[index - 1] ?? to;
@@ -51,7 +51,7 @@ function* stepsAlong(path: Coordinates[], speed: number): Generator<VanPosition>
     const heading = getGreatCircleBearing(from, to);
     for (; along < length; along += stride) {
       const { latitude, longitude } = computeDestinationPoint(from, along, heading);
-      yield { lat: latitude, lng: longitude, speed, heading };
+      yield { lat: latitude, lng: longitude, speed: METRES_A_SECOND, heading };
     }
     along -= length;
   }

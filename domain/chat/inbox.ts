@@ -69,8 +69,9 @@ export function inboxRows(
   receipts: Receipts,
 ): InboxRow[] {
   const lastWritten = new Map(outgoing.map((item) => [item.payload.conversationId, item]));
-  const rank = ({ conversation }: InboxRow) => (conversation.contact.role === 'dairy' ? 0 : 1);
-  const time = ({ last }: InboxRow) => (last ? Date.parse(last.at) : 0);
+  const rank = ({ conversation }: InboxRow): number =>
+    conversation.contact.role === 'dairy' ? 0 : 1;
+  const time = ({ last }: InboxRow): number => (last ? Date.parse(last.at) : 0);
   return conversations
     .map((conversation) => ({
       conversation,

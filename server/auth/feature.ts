@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { credentialsSchema, refreshRequestSchema, type Profile } from '@/domain/auth';
+import { credentialsSchema, refreshRequestSchema, type Profile, type Tokens } from '@/domain/auth';
 import { asDriver } from '@/server/db/asDriver';
 import { statement } from '@/server/db/statement';
 import type { Dependencies, Feature } from '@/server/feature';
@@ -23,7 +23,7 @@ export function sessionsFeature(dependencies: Dependencies): Feature {
 
   router.post('/auth/login', async (req, res) => {
     const credentials = parseInput(credentialsSchema, req.body);
-    const attempt = () => signIn(dependencies, credentials);
+    const attempt = (): Promise<Tokens> => signIn(dependencies, credentials);
     res.json(await withinLimits(req.ip ?? '', credentials.email, attempt));
   });
 

@@ -1,7 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 
 // Keyboards differ in how they compose a letter such as é.
-const canonical = (password: string) => password.normalize('NFKC');
+const canonical = (password: string): string => password.normalize('NFKC');
 
 /** Argon2id, with 19 MiB and two passes. */
 export function hashPassword(password: string): Promise<string> {

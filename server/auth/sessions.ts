@@ -18,9 +18,9 @@ const startSession = statement<{ id: string | null }>('SELECT start_session($1, 
 const renewSession = statement<Account>(`SELECT ${ACCOUNT} FROM renew_session($1, $2, $3)`);
 const endSession = statement('SELECT end_session($1)');
 
-const hashOf = (token: string) => createHash('sha256').update(token).digest();
+const hashOf = (token: string): Buffer => createHash('sha256').update(token).digest();
 
-function newRefreshToken() {
+function newRefreshToken(): { token: string; hash: Buffer; expiry: Date } {
   const token = randomBytes(32).toString('base64url');
   return { token, hash: hashOf(token), expiry: dayjs().add(REFRESH_TOKEN_DAYS, 'day').toDate() };
 }

@@ -17,18 +17,20 @@ export const SUSPECT_PAUSE_MS = 2000;
 export const WAITING_PER_ADDRESS_MAX = 100;
 
 type Guard = <Result>(ip: string, email: string, attempt: () => Promise<Result>) => Promise<Result>;
+type InTurn = <Result>(address: string, attempt: () => Promise<Result>) => Promise<Result>;
 
 export function limitSignIns(): Guard {
   const failures = new RateLimiterMemory({ points: FAILURES_MAX, duration: WINDOW_SECONDS });
-  const countOf = async (key: string) => (await failures.get(key))?.consumedPoints ?? 0;
+  const failuresOf = async (key: string): Promise<number> =>
+    (await failures.get(key))?.consumedPoints ?? 0;
   const inTurn = takeTurns();
 
   return (ip, email, attempt) => {
     const address = subscriberOf(ip);
     const pair = `${address} ${email}`;
     return inTurn(address, async () => {
-      const suspect = (await countOf(address)) >= SUSPECT_AFTER_FAILURES;
-      if ((await countOf(pair)) >= (suspect ? SUSPECT_FAILURES_MAX : FAILURES_MAX)) {
+      const suspect = (await failuresOf(address)) >= SUSPECT_AFTER_FAILURES;
+      if ((await failuresOf(pair)) >= (suspect ? SUSPECT_FAILURES_MAX : FAILURES_MAX)) {
         throw new ApiError('too_many_attempts');
       }
       try {
@@ -48,9 +50,9 @@ export function limitSignIns(): Guard {
 }
 
 /** One attempt at a time from each address, so a burst neither outruns the count nor hogs the CPU. */
-function takeTurns() {
+function takeTurns(): InTurn {
   const queues = new Map<string, { turns: Mutex; length: number }>();
-  return async <Result>(address: string, attempt: () => Promise<Result>): Promise<Result> => {
+  return async (address, attempt) => {
     const queue = queues.get(address) ?? { turns: new Mutex(), length: 0 };
     if (queue.length >= WAITING_PER_ADDRESS_MAX) throw new ApiError('too_many_attempts');
     queue.length++;

@@ -16,7 +16,7 @@ import { RUN_COLUMNS } from '@/server/work/rows';
 /** A page holds whole dates, so a run that finishes meanwhile can't shift the next page. */
 export const DATES_PER_PAGE = 14;
 
-const kegsMoved = (kind: string) => `(
+const kegsMoved = (kind: string): string => `(
   SELECT count(*) FROM keg_events e
   WHERE e.run_id = runs.id AND e.kind = '${kind}' AND e.undone_at IS NULL)`;
 
@@ -25,7 +25,14 @@ const COUNTED_RUN = `${RUN_COLUMNS},
   (SELECT count(*) FROM issues
    WHERE stop_id = ANY (ARRAY(SELECT id FROM stops WHERE run_id = runs.id))) AS "problemCount"`;
 
-const readPeriod = statement<{ from: string; to: string; start: string }>(`
+interface Period {
+  from: string;
+  to: string;
+  /** The instant at which `from` begins. */
+  start: string;
+}
+
+const readPeriod = statement<Period>(`
   SELECT first AS "from", today AS "to", first::timestamp AT TIME ZONE time_zone AS start
   FROM dairies,
     LATERAL (SELECT ($1::timestamptz AT TIME ZONE time_zone)::date AS today) t,
@@ -53,10 +60,10 @@ const readStopTimes = statement<StopTimes & { runId: string }>(`
     completed_at AS "completedAt"
   FROM stops WHERE run_id = ANY ($1)`);
 
-const idsOf = (runs: Run[]) => runs.map(({ id }) => id);
+const idsOf = (runs: Run[]): string[] => runs.map(({ id }) => id);
 
 /** The last so many days on the dairy's calendar, today among them. */
-async function periodOf(db: Queryable, days: number) {
+async function periodOf(db: Queryable, days: number): Promise<Period> {
   const [period] = await readPeriod(db, new Date().toISOString(), days);
   if (!period) throw new Error('The driver’s dairy can’t be read.');
   return period;

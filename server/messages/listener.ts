@@ -40,7 +40,7 @@ export function listenForNews(
   }
 
   // A polite goodbye would wait on a link that may be dead.
-  const hangUp = () => client.connection.stream.destroy();
+  const hangUp = (): void => void client.connection.stream.destroy();
 
   async function keepListening(): Promise<void> {
     const { signal } = stopping;

@@ -55,15 +55,18 @@ export function openSession(
   { driverId, expiresAt, feed }: Caller,
   { pool, logger, admitFrame }: SessionParts,
 ): Session {
-  const isOpen = () => socket.readyState === socket.OPEN;
-  const end = (reason: ApiError) => isOpen() && turnAway(socket, reason);
+  const isOpen = (): boolean => socket.readyState === socket.OPEN;
   let nextLook: Promise<void> | undefined;
   let retry: NodeJS.Timeout | undefined;
 
   // One thing at a time keeps the messages in order, and a socket to one database connection.
   const turns = new Mutex();
-  const inTurn = (task: () => Promise<void>) =>
+  const inTurn = (task: () => Promise<void>): Promise<void> =>
     turns.runExclusive(() => (isOpen() ? task() : undefined));
+
+  function end(reason: ApiError): void {
+    if (isOpen()) turnAway(socket, reason);
+  }
 
   function judge(cause: unknown): ApiError {
     const error = explainFailure(cause, logger);

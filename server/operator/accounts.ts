@@ -24,10 +24,6 @@ export interface NewDriver {
 /** What is left out stays as it is, and null removes it. */
 export type DriverChanges = Partial<Pick<NewDriver, 'displayName' | 'avatarUrl' | 'vehicleRego'>>;
 
-const ifTaken = (message: string) => (error: unknown) => {
-  throw isUniqueViolation(error) ? new OperatorError(message) : error;
-};
-
 export async function addDairy(
   db: Queryable,
   { name, timeZone, contactName, contactAvatarUrl }: NewDairy,
@@ -78,7 +74,10 @@ export async function addDriver(
        SELECT id, $3, $4, $5, $6 FROM login RETURNING id`,
       [...login, dairyId, displayName, avatarUrl, vehicleRego],
     )
-    .catch(ifTaken(`There is already a driver with the email ${storedEmail(email)}.`));
+    .catch((error: unknown) => {
+      if (!isUniqueViolation(error)) throw error;
+      throw new OperatorError(`There is already a driver with the email ${storedEmail(email)}.`);
+    });
   return rows[0];
 }
 

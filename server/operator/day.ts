@@ -1,4 +1,4 @@
-import type { Pool } from 'pg';
+import type { Pool, QueryResultRow } from 'pg';
 import { inTransaction } from '@/server/db/transaction';
 import type { DayReport, DayRun } from './dayRows';
 import type { Dairy } from './directory';
@@ -80,8 +80,10 @@ export function dayReport(pool: Pool, dairy: Dairy, date: string): Promise<DayRe
       const isToday = date === todayIn(timeZone);
       const { rows: runs } = await db.query<DayRun>(RUNS, [dairy.id, date, isToday]);
       const runIds = runs.map(({ runId }) => runId);
-      const read = async (sql: string, ...more: unknown[]) =>
-        (await db.query(sql, [runIds, ...more])).rows;
+      const read = async <Row extends QueryResultRow>(
+        sql: string,
+        ...more: unknown[]
+      ): Promise<Row[]> => (await db.query<Row>(sql, [runIds, ...more])).rows;
       return {
         dairy: dairy.name,
         date,

@@ -19,7 +19,8 @@ small { display: block; margin-top: 1mm; font-size: 8pt; white-space: nowrap; ov
   text-overflow: ellipsis; }
 @media screen { section { content-visibility: auto; } }`;
 
-const asText = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+const asText = (text: string): string =>
+  text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
 /** One HTML file that needs nothing else, in pieces, so that a whole fleet's is never in memory. */
 export async function* labelSheet(dairyName: string, codes: string[]): AsyncGenerator<string> {

@@ -45,7 +45,7 @@ export async function photosFeature(dependencies: Dependencies): Promise<Feature
   });
   router.use(explainFullDisk);
 
-  const sweepNow = () =>
+  const sweepNow = (): Promise<void> =>
     sweep(pool, archive).catch((err) => logger.warn({ err }, 'photo sweep failed'));
   let sweeping = sweepNow();
   const hourly = setInterval(() => (sweeping = sweepNow()), HOUR_MS);

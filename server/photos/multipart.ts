@@ -4,7 +4,7 @@ import type { RequestHandler } from 'express';
 import multer from 'multer';
 import type { Pool } from 'pg';
 import { PHOTO_BYTES_MAX } from '@/domain/photos/sizes';
-import { photoFieldsSchema } from '@/domain/photos/wire';
+import { photoFieldsSchema, type PhotoAck } from '@/domain/photos/wire';
 import { driverIdOf } from '@/server/auth/authenticate';
 import { asDriver } from '@/server/db/asDriver';
 import { ApiError } from '@/server/http/apiError';
@@ -39,7 +39,8 @@ export function multipartUpload(pool: Pool, archive: Archive, accept: AcceptPhot
     const file = req.file?.path;
     if (!file) throw new ApiError('invalid_input', 'photo: Send the file in a multipart form.');
 
-    const receive = async () => accept(driverId, parseInput(photoFieldsSchema, req.body), file);
+    const receive = async (): Promise<PhotoAck> =>
+      accept(driverId, parseInput(photoFieldsSchema, req.body), file);
     res.json(await receive().finally(() => rm(file, { force: true })));
   };
 }

@@ -12,7 +12,7 @@ import {
 } from '@/server/work/rows';
 import { readKegList } from './kegList';
 
-const midnight = (date: string) =>
+const midnight = (date: string): string =>
   `(SELECT (${date})::timestamp AT TIME ZONE time_zone FROM dairies)`;
 
 const LISTED_TODAY = `date = $1 OR id = ANY ($2) OR status IN ('active', 'paused')

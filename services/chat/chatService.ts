@@ -64,7 +64,8 @@ export async function openChat(
   }
 
   // In a pocket the app wakes often to report its position, and has no use for a socket then.
-  const isWanted = () => device.activity.isInForeground() || composer.queue.pending().length > 0;
+  const isWanted = (): boolean =>
+    device.activity.isInForeground() || composer.queue.pending().length > 0;
   const connection = createConnection(core, { isWanted, onFrame });
   const sender = createSender(composer.queue, connection);
 

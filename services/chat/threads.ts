@@ -1,6 +1,11 @@
 /** The messages on this phone. Only a thread that is on screen holds more than one page. */
 import { createStore } from 'zustand/vanilla';
-import { messagePageSchema, type Message, type MessageQuery } from '@/domain/chat/messages';
+import {
+  messagePageSchema,
+  type Message,
+  type MessagePage,
+  type MessageQuery,
+} from '@/domain/chat/messages';
 import { lastPageOf, newestIn, withNewer, withOlder, type Thread } from '@/domain/chat/thread';
 import type { Unsubscribe } from '@/services/device/types';
 import type { DriverCore } from '@/services/driverCore';
@@ -34,7 +39,7 @@ export function createThreads(
   const disk = createThreadCache(cache);
   const byConversation = createStore<ThreadMap | null>(() => null);
   const watched: string[] = [];
-  const threadOf = (id: string) => byConversation.getState()?.get(id);
+  const threadOf = (id: string): Thread | undefined => byConversation.getState()?.get(id);
 
   let reading: Promise<void> | undefined;
   const readDisk = (): Promise<void> =>
@@ -78,7 +83,7 @@ export function createThreads(
     void saving.nudge();
   }
 
-  const fetchPage = (id: string, params: MessageQuery) =>
+  const fetchPage = (id: string, params: MessageQuery): Promise<MessagePage> =>
     api.send({ url: `/conversations/${id}/messages`, params }, messagePageSchema);
 
   async function fetchNewer(id: string): Promise<void> {

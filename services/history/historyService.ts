@@ -16,14 +16,14 @@ import type { WorkService } from '@/services/work/workService';
 
 const HISTORY_KEY = 'history';
 
-export interface History extends PastRuns {
+interface FetchedHistory extends PastRuns {
   periods: PeriodStats[];
   fetchedAt: string;
 }
 
 export interface HistoryState {
   /** The last result, which may be from an earlier launch. */
-  history: History | null;
+  history: FetchedHistory | null;
   /** Why the last refresh failed, or null if it didn't. */
   error: string | null;
 }
@@ -53,9 +53,9 @@ export function createHistory(
   work: WorkService,
 ): HistoryService {
   const state = createStore<HistoryState>(() => ({ history: null, error: null }));
-  const fetchRuns = (before?: string) =>
+  const fetchRuns = (before?: string): Promise<PastRuns> =>
     api.send({ url: '/history/runs', params: { before } }, pastRunsSchema);
-  const fetchStats = (days: number) =>
+  const fetchStats = (days: number): Promise<PeriodStats> =>
     api.send({ url: '/history/stats', params: { days } }, periodStatsSchema);
 
   // A failure is shown and not thrown, so nothing is retried for a screen that nobody is on.

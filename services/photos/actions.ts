@@ -4,6 +4,7 @@ import { refusal, type Refusal } from '@/domain/errors';
 import { isSameTarget, refuseIfFull, type PhotoTarget } from '@/domain/photos/target';
 import { canRemove, countHeld, type PhotoView } from '@/domain/photos/view';
 import { EARLIER_RUN } from '@/domain/unsynced';
+import type { StopView } from '@/domain/work/view';
 import type { DriverCore } from '@/services/driverCore';
 import { PENDING } from '@/services/outbox/queue';
 import { notSaved } from '@/services/storage/faults';
@@ -44,8 +45,9 @@ export function createActions(
   /** A capture that was moved but got no row. Its old URI is dead, and the driver may try again. */
   let moved: { uri: string; id: string } | null = null;
 
-  const find = (id: string) => all.getState().find((photo) => photo.id === id);
-  const stopOf = (target: PhotoTarget) =>
+  const find = (id: string): PhotoView | undefined =>
+    all.getState().find((photo) => photo.id === id);
+  const stopOf = (target: PhotoTarget): StopView | undefined =>
     target.kind === 'chat' ? undefined : work.view.getState().stops.get(target.stopId);
 
   function checkRoom(target: PhotoTarget): Refusal | null {

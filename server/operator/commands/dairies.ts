@@ -28,7 +28,7 @@ function detailsOf({ name, timeZone, contact, contactAvatar }: DairyOptions): Ne
 export function addDairyCommands(program: Command): void {
   const dairy = program.command('dairy').description('add, change and list dairies');
 
-  const withDetails = (name: string, option: typeof checkedOption) =>
+  const withDetails = (name: string, option: typeof checkedOption): Command =>
     dairy
       .command(name)
       .addOption(option('--name <name>', 'the dairy’s name', readName))

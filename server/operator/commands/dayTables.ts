@@ -2,7 +2,7 @@ import { ISSUE_TYPE_NAMES } from '@/domain/work/wording';
 import type { DayReport, Rejection } from '@/server/operator/dayRows';
 import { dateInWords } from '@/server/operator/wording';
 import { localTimes } from './localTimes';
-import { table, type Columns } from './terminal';
+import { table, type Cell, type Columns } from './terminal';
 
 type Placed = Pick<Rejection, 'runId' | 'run' | 'stop' | 'venue'>;
 
@@ -12,7 +12,7 @@ function section<Row>(title: string, rows: Row[], columns: Columns<Row>): string
 
 export function dayTables(report: DayReport): string[] {
   const local = localTimes(report.timeZone);
-  const time = (instant: string | null) => local(instant, report.date);
+  const time = (instant: string | null): string => local(instant, report.date);
   // A cancelled run, or one from an earlier day, may share its name with another in the report.
   const runNames = new Map<string | null, string>(
     report.runs.map(({ runId, run, status, date }) => {
@@ -20,7 +20,7 @@ export function dayTables(report: DayReport): string[] {
       return [runId, aside ? `${run} (${aside})` : run];
     }),
   );
-  const Run = (row: Pick<Placed, 'runId'>) => runNames.get(row.runId) ?? null;
+  const Run = (row: Pick<Placed, 'runId'>): Cell => runNames.get(row.runId) ?? null;
   const place: Columns<Placed> = { Run, Stop: (row) => row.stop, Venue: (row) => row.venue };
 
   return [

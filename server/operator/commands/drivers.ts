@@ -28,7 +28,7 @@ const avatarOption = checkedOption('--avatar <url>', 'the driver’s picture', r
 
 export function addDriverCommands(program: Command): void {
   const driver = program.command('driver').description('issue and manage drivers’ accounts');
-  const aboutDriver = (name: string, description: string) =>
+  const aboutDriver = (name: string, description: string): Command =>
     driver
       .command(name)
       .description(description)

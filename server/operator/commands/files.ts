@@ -17,9 +17,11 @@ function typedPath(path: string): string {
   return resolve((viaNpm && process.env.INIT_CWD) || '.', path);
 }
 
-const failedTo = (verb: string, path: string) => (error: NodeJS.ErrnoException) => {
-  throw new OperatorError(`Can’t ${verb} ${path}: ${CAUSES[error.code ?? ''] ?? error.message}.`);
-};
+function failedTo(verb: string, path: string): (error: NodeJS.ErrnoException) => never {
+  return (error) => {
+    throw new OperatorError(`Can’t ${verb} ${path}: ${CAUSES[error.code ?? ''] ?? error.message}.`);
+  };
+}
 
 /** Stops one byte past `maxBytes`, which is enough to tell that a file is too large. */
 export function readUpTo(typed: string, maxBytes: number): Promise<Buffer> {

@@ -7,10 +7,10 @@ import { localTimes } from './localTimes';
 import { checkedOption, jsonOption, type CommonOptions } from './options';
 import { print, printList } from './terminal';
 
-const readCount = (typed: string) =>
+const readCount = (typed: string): number =>
   /^[1-9]\d{0,5}$/.test(typed) ? Number(typed) : refuse(typed, 'is not a count such as 50.');
 
-const counterpart = ({ contact, venue }: DriverMessage) =>
+const counterpart = ({ contact, venue }: DriverMessage): string =>
   venue ? `${contact} (${venue})` : contact;
 
 export function addMessageCommands(program: Command): void {

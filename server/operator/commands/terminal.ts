@@ -12,7 +12,7 @@ export function printable(text: string): string {
   return text.replace(LINE_BREAKS, ' ').replace(CONTROLS, '\ufffd');
 }
 
-const asLines = (lines: string[]) => lines.map((line) => `${printable(line)}\n`).join('');
+const asLines = (lines: string[]): string => lines.map((line) => `${printable(line)}\n`).join('');
 
 export function print(lines: string | string[]): void {
   process.stdout.write(asLines([lines].flat()));
@@ -23,7 +23,7 @@ export function printFailure(lines: string | string[]): void {
 }
 
 export function printJson(value: unknown): void {
-  const escape = (control: string) =>
+  const escape = (control: string): string =>
     control === '\n' ? control : `\\u${control.charCodeAt(0).toString(16).padStart(4, '0')}`;
   process.stdout.write(`${JSON.stringify(value, null, 2).replace(CONTROLS, escape)}\n`);
 }

@@ -22,7 +22,8 @@ export interface CsvRows {
   openQuote?: Place;
 }
 
-const lineBreaksIn = (text: string) => (text.includes('\n') ? text.split('\n').length - 1 : 0);
+const lineBreaksIn = (text: string): number =>
+  text.includes('\n') ? text.split('\n').length - 1 : 0;
 
 export function textOf(csv: Csv): string {
   if (Buffer.byteLength(csv) > FILE_MAX_BYTES) {
@@ -33,7 +34,7 @@ export function textOf(csv: Csv): string {
     throw new OperatorError(`The file is a workbook (such as .xlsx), not CSV. ${SAVE_AS}`);
   }
 
-  const forbid = (pattern: RegExp, cause: string) => {
+  const forbid = (pattern: RegExp, cause: string): void => {
     const at = text.search(pattern);
     if (at >= 0) throw new OperatorError(`Line ${lineBreaksIn(text.slice(0, at)) + 1} ${cause}`);
   };
@@ -57,7 +58,7 @@ export function rowsOf(
   const found: CsvRows = { rows: [] };
   let linesRead = 0;
   let breaksInCells = 0;
-  const placeAfter = (lines: number) => ({
+  const placeAfter = (lines: number): Place => ({
     line: from.line + lines,
     spreadsheetRow: from.spreadsheetRow + lines - breaksInCells,
   });

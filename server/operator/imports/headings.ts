@@ -81,7 +81,7 @@ function isSlip(typed: string, keys: string[]): boolean {
 function withinEdits(a: string, b: string, edits: number): boolean {
   if (a === b) return true;
   if (a[0] === b[0]) return withinEdits(a.slice(1), b.slice(1), edits);
-  const after = (fromA: number, fromB: number) =>
+  const after = (fromA: number, fromB: number): boolean =>
     edits > 0 && withinEdits(a.slice(fromA), b.slice(fromB), edits - 1);
   return (
     after(1, 0) || after(0, 1) || after(1, 1) || (a[0] === b[1] && a[1] === b[0] && after(2, 2))

@@ -94,7 +94,7 @@ function plan(row: KegRow, known?: FleetKeg): FleetKeg & { change: Change } {
 
 /** A file that went through Excel says 123 for 000123, and would double the fleet. */
 function lookalikes(rows: KegRow[], fleet: Map<string, FleetKeg>): Problem[] {
-  const bare = (code: string) => looseCode(code).replace(/^0+/, '');
+  const bare = (code: string): string => looseCode(code).replace(/^0+/, '');
   const listed = new Set(rows.map(({ code }) => code));
   const unlisted = [...fleet.keys()].filter((code) => !listed.has(code));
   const twins = new Map(unlisted.map((code) => [bare(code), code]));

@@ -50,7 +50,7 @@ export function resultOf<Item>(
   items: ImportResult<Item>['items'],
   notes: string[],
 ): ImportResult<Item> {
-  const count = (wanted: Change) => items.filter(({ change }) => change === wanted).length;
+  const count = (wanted: Change): number => items.filter(({ change }) => change === wanted).length;
   const counts = {
     added: count('added'),
     updated: count('updated'),

@@ -65,7 +65,7 @@ export function planRuns({ rows, problems, notes }: Sheet<StopRow>, timeZone: st
 /** By the Stop column if the run fills it in, and otherwise as the file has them. */
 function inOrder(rows: StopRow[], complain: Complain): StopRow[] {
   const numbered = rows.some(({ stop }) => stop !== null);
-  const contents = ({ venue, start, end, deliver, collect }: StopRow) =>
+  const contents = ({ venue, start, end, deliver, collect }: StopRow): string =>
     [venue.id, start.minutes, end.minutes, deliver ?? 0, collect ?? 0].join();
   const kept = new Map<string | number, StopRow>();
 
@@ -92,7 +92,7 @@ function acrossMidnight(rows: StopRow[], complain: Complain): TimedRow[] {
     const start = row.start.minutes;
     const overnight = row.end.minutes < start;
     const end = row.end.minutes + (overnight ? DAY_MINUTES : 0);
-    const endsBefore = (what: string, minutes: number) =>
+    const endsBefore = (what: string, minutes: number): void =>
       complain(
         row,
         `The window ends (${timeInWords(end)}) ${what} starts (${timeInWords(minutes)}). Check am and pm.`,
@@ -117,7 +117,7 @@ function plannedStop(
   clock: ReturnType<typeof wallClock>,
   complain: Complain,
 ): PlannedStop {
-  const instant = (heading: string, minutes: number) => {
+  const instant = (heading: string, minutes: number): string => {
     const instants = clock(row.date, minutes);
     if (instants.length !== 1) {
       const why = instants[0]

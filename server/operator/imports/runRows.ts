@@ -11,7 +11,7 @@ import type { Csv } from './csv';
 import { blankable, optional, readSheet, required, type RowOf, type Sheet } from './sheet';
 import { VENUE_HEADINGS } from './venues';
 
-const kegsTo = (verb: string) => [
+const kegsTo = (verb: string): string[] => [
   `To ${verb}`,
   `Kegs to ${verb}`,
   `Planned ${verb}`,

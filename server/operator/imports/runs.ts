@@ -57,7 +57,7 @@ export function importRuns(
     const additions = new Set<RunPlan>();
     for (const plan of plans) {
       const title = `${plan.name} on ${dateInWords(plan.date)}`;
-      const complain = (cause: string) => problems.push(problemAt(plan.place, cause));
+      const complain = (cause: string): void => void problems.push(problemAt(plan.place, cause));
       const namesakes = known.get(runKey(plan.date, plan.name)) ?? [];
       const live = namesakes.find(({ cancelled }) => !cancelled);
       if (live && isSame(live, plan)) continue;
@@ -109,7 +109,7 @@ async function knownRuns(
 }
 
 function isSame(run: KnownRun, plan: RunPlan): boolean {
-  const outline = (stops: KnownRun['stops']) =>
+  const outline = (stops: KnownRun['stops']): string =>
     stops
       .map(({ venueId, windowStart, windowEnd, deliver, collect }) =>
         [venueId, Date.parse(windowStart), Date.parse(windowEnd), deliver, collect].join(),

@@ -34,7 +34,7 @@ export function required<Value>(
   names: Heading['names'],
   read: (text: string) => Value,
 ): Column<Value> {
-  const readFilled = (text: string) => {
+  const readFilled = (text: string): Value => {
     if (BLANK.test(text)) throw new OperatorError('is empty.');
     return read(text);
   };

@@ -34,7 +34,7 @@ const PICTURE = ['Avatar', 'Photo', 'Picture', 'Image', 'Logo'].flatMap((word) =
   `${word} URL`,
   `${word} link`,
 ]);
-const pictureOf = (whom: string) => PICTURE.map((heading) => `${whom} ${heading}`);
+const pictureOf = (whom: string): string[] => PICTURE.map((heading) => `${whom} ${heading}`);
 
 const columnsFor = (findKnown: (name: string) => ListedVenue | undefined) => ({
   venue: required([...VENUE_HEADINGS, 'Name', 'Business', 'Business name'], (typed) => ({
@@ -117,7 +117,7 @@ function plan(row: VenueRow): PlannedVenue {
 
 /** Excel saves a number as it shows it, and two decimal places can be half a kilometre out. */
 function roundingNotes(rows: VenueRow[]): string[] {
-  const isRounded = (degrees: number) => Number(degrees.toFixed(2)) === degrees;
+  const isRounded = (degrees: number): boolean => Number(degrees.toFixed(2)) === degrees;
   const rounded = rows.filter(({ lat, lng }) => isRounded(lat) && isRounded(lng));
   if (!rounded[0]) return [];
   return [

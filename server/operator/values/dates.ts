@@ -15,7 +15,7 @@ const WEEKDAYS = 'sunday monday tuesday wednesday thursday friday saturday'.spli
 const MIDNIGHT = /[ t](0?0:00(:00(\.0+)?)?z?|12:00(:00)? ?am)$/;
 const ADVICE = 'Write it day first, as in 7/1/2027 or 7 Jan 2027.';
 
-const placeIn = (names: string[], word: string) =>
+const placeIn = (names: string[], word: string): number =>
   word.length < 3 ? -1 : names.findIndex((name) => name.startsWith(word));
 
 /** Gives 'YYYY-MM-DD'. Figures alone are read day first, unless the year leads. */

@@ -7,8 +7,8 @@ const LITRES_MAX = 1000;
 const STOP_NUMBER_MAX = 1_000_000;
 
 // From Macquarie Island to the Torres Strait, and from the Cocos Islands to Norfolk Island.
-const isSouthing = (degrees: number) => degrees >= 9 && degrees <= 55;
-const isEasting = (degrees: number) => degrees >= 96 && degrees <= 168;
+const isSouthing = (degrees: number): boolean => degrees >= 9 && degrees <= 55;
+const isEasting = (degrees: number): boolean => degrees >= 96 && degrees <= 168;
 
 const DECIMAL_DEGREES = /^(\d{1,3}(?:\.\d+)?) ?°?$/;
 const DEGREES_MINUTES_SECONDS = /^(\d{1,3})° ?([0-5]?\d(?:\.\d+)?)'(?: ?([0-5]?\d(?:\.\d+)?)")?$/;

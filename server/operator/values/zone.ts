@@ -30,7 +30,7 @@ export function wallClock(timeZone: string): (date: string, minutes: number) => 
     timeStyle: 'medium',
   });
   const offsets = new Map<number, number>();
-  const offsetAt = (instant: number) => {
+  const offsetAt = (instant: number): number => {
     const offset = offsets.get(instant) ?? Date.parse(`${format.format(instant)}Z`) - instant;
     offsets.set(instant, offset);
     return offset;

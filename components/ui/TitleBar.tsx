@@ -8,7 +8,7 @@ import { Text } from './Text';
 // As much large type as fits beside the sync pill on a small phone.
 const LARGE_TITLE_MAX_LENGTH = 15;
 
-interface HeaderProps {
+interface TitleBarProps {
   title: string;
   subtitle?: string;
   /** Shows a back arrow in place of the logo. */
@@ -16,7 +16,7 @@ interface HeaderProps {
   right?: ReactNode;
 }
 
-export function Header({ title, subtitle, onBack, right }: HeaderProps): ReactElement {
+export function TitleBar({ title, subtitle, onBack, right }: TitleBarProps): ReactElement {
   const insets = useSafeAreaInsets();
   const long = right !== undefined && title.length > LARGE_TITLE_MAX_LENGTH;
   return (
