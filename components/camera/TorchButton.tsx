@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
+import { useSwitchPress } from '@/components/ui/DoubleTapGuard';
 import { Icon } from '@/components/ui/Icon';
 
 interface TorchButtonProps {
@@ -10,12 +11,13 @@ interface TorchButtonProps {
 
 /** Sits over a camera's picture. */
 export function TorchButton({ on, onChange, className = '' }: TorchButtonProps): ReactElement {
+  const press = useSwitchPress(() => onChange(!on));
   return (
     <Pressable
       role="switch"
       aria-label="Torch"
       aria-checked={on}
-      onPress={() => onChange(!on)}
+      {...press}
       className={`h-14 w-14 items-center justify-center rounded-full active:opacity-60 ${on ? 'bg-waiting' : 'bg-scrim/60'} ${className}`}
     >
       <Icon

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { useSwitchPress } from './DoubleTapGuard';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -12,13 +13,14 @@ interface ToggleProps {
 
 /** The whole row is the switch, since the platform's own is too small for a gloved thumb. */
 export function Toggle({ label, hint, value, onChange }: ToggleProps): ReactElement {
+  const press = useSwitchPress(() => onChange(!value));
   return (
     <Pressable
       role="switch"
       aria-label={label}
       aria-checked={value}
       accessibilityHint={hint}
-      onPress={() => onChange(!value)}
+      {...press}
       className="min-h-16 flex-row items-center gap-3 rounded-3xl border border-line bg-card px-4 py-2 active:bg-raised"
     >
       <View className="flex-1">

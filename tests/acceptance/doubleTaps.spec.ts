@@ -43,7 +43,7 @@ test('a double tap does one thing, whatever comes under the thumb', async ({
   const stop = await reachFirstStop(page, morning);
   await doubleTap(button(page, 'Arrived'));
   await expect(button(page, 'Confirm stop')).toBeVisible();
-  await toggle(page, 'Silent delivery').click();
+  await doubleTap(toggle(page, 'Silent delivery'));
   await doubleTap(button(page, 'Scan to deliver'));
   await scanEach(page, camera, stop.full);
   await doubleTap(button(page, 'Scan to collect'));
@@ -55,7 +55,7 @@ test('a double tap does one thing, whatever comes under the thumb', async ({
   await doubleTap(button(page, 'Log problem'));
   await choose(page, 'Refused');
   await field(page, 'Note').fill('They want only one.');
-  await toggle(page, 'Keep stop open').click();
+  await doubleTap(toggle(page, 'Keep stop open'));
   await doubleTap(button(page, 'Save problem'));
   await doubleTap(button(page, 'Confirm stop'));
   await field(page, 'Why is the count different?').fill('One refused.');
@@ -68,6 +68,20 @@ test('a double tap does one thing, whatever comes under the thumb', async ({
     'arrive confirm issue keg_event keg_event keg_event undo',
   );
   expect(await rowsAt(db, stop, 'at', 'delivery_notices')).toEqual([]);
+});
+
+test('a double tap flips a switch once, and a later one flips it back', async ({ page, db }) => {
+  async function flipOnAndOff(name: string) {
+    await doubleTap(toggle(page, name));
+    await expect(toggle(page, name)).toBeChecked();
+    await doubleTap(toggle(page, name));
+    await expect(toggle(page, name)).not.toBeChecked();
+  }
+
+  await reachFirstStop(page, await createMorning(db, { status: 'active' }));
+  await flipOnAndOff('Silent delivery');
+  await button(page, 'Scan to deliver').click();
+  await flipOnAndOff('Torch');
 });
 
 test('a double tap neither resumes a run that it pauses nor discards unsynced work', async ({
