@@ -9,12 +9,10 @@ import {
   syncPill,
   test,
 } from '@/tests/support/browser';
+import { runStatus, stopStatus } from '@/tests/support/browserQueries';
 import { standAt } from '@/tests/support/browserTracking';
 import { createCityRun, pingsOf } from '@/tests/support/cityRun';
 import { away } from '@/tests/support/locationDevice';
-
-const statusOf = async (db, table, { id }) =>
-  (await db.query(`SELECT status FROM ${table} WHERE id = $1`, [id])).rows[0].status;
 
 test('check 3: with location granted, Start makes the run active and the dairy sees pings', async ({
   page,
@@ -31,7 +29,7 @@ test('check 3: with location granted, Start makes the run active and the dairy s
   await expect
     .poll(() => pingsOf(db, run), { timeout: 60_000 })
     .toContainEqual(expect.objectContaining({ driverId: driver.id, ...DEPOT }));
-  await expect.poll(() => statusOf(db, 'runs', run)).toBe('active');
+  await expect.poll(() => runStatus(db, run)).toBe('active');
   await expect(shown(page, 'Fleet tracking is off')).toHaveCount(0);
 
   const downTheRoad = placeOn('Spencer Street', 0.6);
@@ -50,7 +48,7 @@ test('with location refused, the run starts and a banner says tracking is off', 
   await button(page, 'Start run').click();
 
   await expect(shown(page, 'Fleet tracking is off')).toBeVisible();
-  await expect.poll(() => statusOf(db, 'runs', run)).toBe('active');
+  await expect.poll(() => runStatus(db, run)).toBe('active');
   expect(await pingsOf(db, run)).toEqual([]);
   await expectAccessible(page);
 
@@ -80,10 +78,10 @@ test('with no signal, a stop is arrived within 100 m and the trail outlives a re
   await page.reload();
   await openRun(page, run);
   await expect(shown(page, /^Arrived$/)).toBeVisible();
-  expect(await statusOf(db, 'stops', stops[0])).toBe('pending');
+  expect(await stopStatus(db, stops[0])).toBe('pending');
 
   await signal.restore();
-  await expect.poll(() => statusOf(db, 'stops', stops[0])).toBe('arrived');
+  await expect.poll(() => stopStatus(db, stops[0])).toBe('arrived');
   await expect.poll(() => pingsOf(db, run)).toContainEqual(expect.objectContaining(outside));
-  expect(await statusOf(db, 'stops', stops[1])).toBe('pending');
+  expect(await stopStatus(db, stops[1])).toBe('pending');
 });

@@ -4,7 +4,7 @@ import { threadRows } from '@/domain/chat/thread';
 import type { Device } from '@/services/device/types';
 import { conversationOf, openSocket } from './chat';
 import { createMorning } from './fixtures';
-import { createPhone } from './phone';
+import { phoneForTest } from './phoneRig';
 import type { TestServer } from './server';
 
 async function morningWithContacts({ database: { pool } }: TestServer, stops = 2) {
@@ -35,8 +35,7 @@ export async function chattingPhone(server: TestServer, { stops = 2, ...parts } 
     openSocket: (url: string) => sockets[sockets.push(device.openSocket(url)) - 1],
     ...parts,
   });
-  const phone = await createPhone(server.url, watchSockets);
-  onTestFinished(phone.close);
+  const phone = await phoneForTest(server, watchSockets);
   await phone.signIn(morning.driver);
   await phone.driver.chat.retryNow();
   await phone.driver.chat.refresh();

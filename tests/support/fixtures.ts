@@ -165,7 +165,7 @@ export interface Morning {
   stops: (Stop & { venue: TestVenue; full: ListedKeg[]; empties: ListedKeg[] })[];
 }
 
-interface MorningDetails extends RunDetails {
+export interface MorningDetails extends RunDetails {
   dairy?: TestDairy;
   driver?: TestDriver;
   stops?: number | StopDetails[];

@@ -34,8 +34,10 @@ function listeners<Listener>() {
 
 export type Phone = Awaited<ReturnType<typeof createPhone>>;
 
-/** `adapt` may replace parts of the device, and is called at each launch. */
-export async function createPhone(serverUrl: string, adapt = (device: Device) => device) {
+/** May replace parts of the device, and is called at each launch. */
+export type AdaptDevice = (device: Device) => Device;
+
+export async function createPhone(serverUrl: string, adapt: AdaptDevice = (device) => device) {
   const directory = await mkdtemp(join(tmpdir(), 'kegaroo-phone-'));
   const link = await openLink(serverUrl);
   const network = listeners<(connected: boolean) => void>();

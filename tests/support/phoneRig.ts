@@ -1,24 +1,23 @@
 import { afterAll, onTestFinished } from 'vitest';
-import { createMorning } from './fixtures';
-import { createPhone } from './phone';
-import { startTestServer } from './server';
+import { createMorning, type MorningDetails } from './fixtures';
+import { createPhone, type AdaptDevice } from './phone';
+import { startTestServer, type TestServer } from './server';
+
+/** A phone that closes with the test. */
+export async function phoneForTest(server: TestServer, adapt?: AdaptDevice) {
+  const phone = await createPhone(server.url, adapt);
+  onTestFinished(phone.close);
+  return phone;
+}
 
 /** One server for a test file, and for each test a signed-in phone with a run to drive. */
 export async function startPhoneRig() {
   const server = await startTestServer();
   afterAll(server.close);
   const { pool, rows } = server.database;
+  const newPhone = (adapt?: AdaptDevice) => phoneForTest(server, adapt);
 
-  async function newPhone(adapt?: Parameters<typeof createPhone>[1]) {
-    const phone = await createPhone(server.url, adapt);
-    onTestFinished(phone.close);
-    return phone;
-  }
-
-  async function signedIn(
-    details?: Parameters<typeof createMorning>[1],
-    adapt?: Parameters<typeof createPhone>[1],
-  ) {
+  async function signedIn(details?: MorningDetails, adapt?: AdaptDevice) {
     const morning = await createMorning(pool, details);
     const phone = await newPhone(adapt);
     await phone.signIn(morning.driver);

@@ -1,13 +1,12 @@
 /** A server for the file, and for each test a driver at work with a phone. */
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { afterAll, expect, onTestFinished } from 'vitest';
-import { createMorning } from './fixtures';
+import { expect } from 'vitest';
 import type { Fault, SeenRequest } from './link';
-import { createPhone } from './phone';
+import type { AdaptDevice } from './phone';
+import { startPhoneRig } from './phoneRig';
 import { sha256Of } from './photoDevice';
 import { filesIn, filesOn, photosOn, pickupAt, takePhoto } from './photos';
-import { startTestServer } from './server';
 
 export const isMultipart = ({ method, path }: SeenRequest) =>
   method === 'POST' && path === '/photos';
@@ -16,15 +15,10 @@ export const carriesPhoto = (request: SeenRequest) =>
   request.path.startsWith('/photo') && request.body.length > 0 && !isFinish(request);
 
 export async function startPhotoScenes() {
-  const server = await startTestServer();
-  afterAll(server.close);
-  const { pool, rows } = server.database;
+  const { server, rows, signedIn } = await startPhoneRig();
 
-  async function createScene(adapt?: Parameters<typeof createPhone>[1]) {
-    const morning = await createMorning(pool, { stops: 2, status: 'active' });
-    const phone = await createPhone(server.url, adapt);
-    onTestFinished(phone.close);
-    await phone.signIn(morning.driver);
+  async function createScene(adapt?: AdaptDevice) {
+    const { phone, ...morning } = await signedIn({ stops: 2, status: 'active' }, adapt);
     const [stop] = morning.stops;
 
     return {

@@ -1,10 +1,9 @@
-import { onTestFinished } from 'vitest';
 import type { Coordinates, RunStatus } from '@/domain/model';
 import type { Fix } from '@/domain/tracking/fix';
 import type { LocationAccess } from '@/domain/tracking/status';
 import { createCityRun, pingsOf } from './cityRun';
 import { fixAt } from './locationDevice';
-import { createPhone } from './phone';
+import { phoneForTest } from './phoneRig';
 import type { TestServer } from './server';
 
 interface Options {
@@ -21,11 +20,10 @@ export async function trackedPhone(
   const { pool } = server.database;
   const city = given ?? (await createCityRun(pool, { status }));
   const screen = { on: true };
-  const phone = await createPhone(server.url, (device) => ({
+  const phone = await phoneForTest(server, (device) => ({
     ...device,
     activity: { ...device.activity, isInForeground: () => screen.on },
   }));
-  onTestFinished(phone.close);
   phone.location.permission = permission;
   await phone.signIn(city.driver);
   await phone.driver.outbox.retryNow();
