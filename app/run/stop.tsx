@@ -69,7 +69,7 @@ function StopWork({ stop, run, navigation }: StopWorkProps): ReactElement {
       onRefresh={work.refresh}
       actions={actions}
     >
-      <VenueHeading stop={stop} now={now} />
+      <VenueHeading stop={stop} runStatus={run.status} now={now} />
       <StopNotices
         stop={stop}
         run={run}

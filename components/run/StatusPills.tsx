@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Pill, type PillProps } from '@/components/ui/Pill';
 import type { RunStatus, Stop, StopStatus } from '@/domain/model';
-import { isOverdue } from '@/domain/work/stopRules';
+import { isOpen, isOverdue } from '@/domain/work/stopRules';
 
-export const runLooks: Record<RunStatus, PillProps> = {
+const runLooks: Record<RunStatus, PillProps> = {
   planned: { label: 'Planned', icon: 'time', tone: 'neutral' },
   active: { label: 'Active', icon: 'navigate', tone: 'primary' },
   paused: { label: 'Paused', icon: 'pause-circle', tone: 'waiting' },
@@ -20,14 +20,18 @@ const stopLooks: Record<StopStatus | 'overdue', PillProps> = {
   overdue: { label: 'Overdue', icon: 'alert-circle', tone: 'bad' },
 };
 
-export function stopLook(stop: Stop, now: Date): PillProps {
-  return stopLooks[isOverdue(stop, now) ? 'overdue' : stop.status];
-}
-
 export function RunStatusPill({ status }: { status: RunStatus }): ReactElement {
   return <Pill {...runLooks[status]} />;
 }
 
-export function StopStatusPill({ stop, now }: { stop: Stop; now: Date }): ReactElement {
-  return <Pill {...stopLook(stop, now)} />;
+interface StopStatusPillProps {
+  stop: Stop;
+  runStatus: RunStatus;
+  now: Date;
+}
+
+export function StopStatusPill({ stop, runStatus, now }: StopStatusPillProps): ReactElement {
+  if (runStatus === 'cancelled' && isOpen(stop))
+    return <Pill {...runLooks.cancelled} tone="neutral" />;
+  return <Pill {...stopLooks[isOverdue(stop, now) ? 'overdue' : stop.status]} />;
 }

@@ -5,13 +5,12 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import type { RunStatus } from '@/domain/model';
 import { countOf } from '@/domain/plurals';
-import { countsDiffer, isOpen, isOverdueOn } from '@/domain/work/stopRules';
+import { countsDiffer, isOverdueOn } from '@/domain/work/stopRules';
 import type { StopView } from '@/domain/work/view';
-import { runLooks, stopLook } from './StatusPills';
+import { StopStatusPill } from './StatusPills';
 import { WarningLine } from './WarningLine';
 
 interface StopCardProps {
@@ -38,11 +37,7 @@ export function StopCard({
   onOpen,
   onLogOverdue,
 }: StopCardProps): ReactElement {
-  const calledOff = runStatus === 'cancelled' && isOpen(stop);
   const overdue = isOverdueOn(runStatus, stop, now);
-  const status = calledOff
-    ? { ...runLooks.cancelled, tone: 'neutral' as const }
-    : stopLook(stop, now);
   const warning = warningFor(stop);
   const calmTone = isNext ? 'primary' : 'neutral';
 
@@ -75,7 +70,7 @@ export function StopCard({
             <Icon name="arrow-up-circle" size={18} colour="good" />
             <Text variant="detail">{stop.plannedCollect} collect</Text>
           </View>
-          <Pill {...status} />
+          <StopStatusPill stop={stop} runStatus={runStatus} now={now} />
         </View>
         {warning && <WarningLine message={warning} />}
       </Pressable>

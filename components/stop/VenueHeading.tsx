@@ -4,10 +4,17 @@ import { timeWindow } from '@/components/format';
 import { StopStatusPill } from '@/components/run/StatusPills';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
-import { isOverdue } from '@/domain/work/stopRules';
+import type { RunStatus } from '@/domain/model';
+import { isOverdueOn } from '@/domain/work/stopRules';
 import type { StopView } from '@/domain/work/view';
 
-export function VenueHeading({ stop, now }: { stop: StopView; now: Date }): ReactElement {
+interface VenueHeadingProps {
+  stop: StopView;
+  runStatus: RunStatus;
+  now: Date;
+}
+
+export function VenueHeading({ stop, runStatus, now }: VenueHeadingProps): ReactElement {
   const { venue } = stop;
   return (
     <View className="flex-row items-start gap-3">
@@ -18,10 +25,10 @@ export function VenueHeading({ stop, now }: { stop: StopView; now: Date }): Reac
         </Text>
         <Text variant="detail">{venue.address}</Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 pt-1">
-          <Text variant="detail" colour={isOverdue(stop, now) ? 'bad' : 'soft'}>
+          <Text variant="detail" colour={isOverdueOn(runStatus, stop, now) ? 'bad' : 'soft'}>
             {timeWindow(stop.windowStart, stop.windowEnd)}
           </Text>
-          <StopStatusPill stop={stop} now={now} />
+          <StopStatusPill stop={stop} runStatus={runStatus} now={now} />
         </View>
       </View>
     </View>

@@ -164,7 +164,9 @@ test('a Start made offline on a cancelled run is shown as rejected until it is d
   db,
   signal,
 }) => {
-  const { driver, run } = await createMorning(db, { stops: [{ windowEnd: minutesFromNow(-10) }] });
+  const { driver, run, stops } = await createMorning(db, {
+    stops: [{ windowEnd: minutesFromNow(-10) }],
+  });
   const sheet = page.getByRole('dialog', { name: 'Sync' });
   await signIn(page, driver);
   await signal.cut();
@@ -192,4 +194,9 @@ test('a Start made offline on a cancelled run is shown as rejected until it is d
   await expect(shown(page, 'Overdue')).toHaveCount(0);
   await expect(button(page, 'Start run')).toHaveCount(0);
   await expectAccessible(page);
+
+  await openStop(page, stops[0]);
+  await expect(heading(page, 'Stop 1 of 1')).toBeVisible();
+  await expect(shown(page, /^Cancelled$/)).toBeVisible();
+  await expect(shown(page, 'Overdue')).toHaveCount(0);
 });
