@@ -1,4 +1,4 @@
--- Every request runs under one role that owns nothing and cannot bypass row rules.
+-- Row rules bind neither a table's owner nor a superuser, so requests take a role that is neither.
 --
 -- Roles belong to the cluster and are left out of a database's backup. So the role is named after
 -- its database, which keeps the databases of one cluster apart, and what it may do is kept in a

@@ -9,7 +9,7 @@ CREATE TABLE runs (
   started_at timestamptz(3),
   finished_at timestamptz(3),
   UNIQUE (id, driver_id, dairy_id),
-  -- Deferred, since one statement may finish a run and start the next in either order. For each
+  -- Deferred, since one statement may end one run and begin another in either order. For each
   -- dairy, since a driver who is moved can neither see nor finish a run that they left behind.
   CONSTRAINT one_active_run EXCLUDE (driver_id WITH =, dairy_id WITH =) WHERE (status = 'active')
     DEFERRABLE INITIALLY DEFERRED

@@ -10,7 +10,7 @@ import { confirm, deliver, finish, load, start, sync } from '@/tests/support/ser
 import { decodeLabels, lines, operatorIn } from './rig';
 
 test(
-  'a new dairy goes from an empty database to a finished run',
+  'the operator sets up a new dairy, whose driver then finishes a run',
   { timeout: 240_000 },
   async () => {
     const database = await createDatabase({ migrated: false, managed: true });

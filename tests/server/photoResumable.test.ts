@@ -1,8 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { UNFINISHED_PER_DRIVER_MAX } from '@/server/photos/sweep';
-import { createMorning } from '@/tests/support/fixtures';
-import { filesIn, makeJpeg, photoFields, startUpload, TUS_HEADERS } from '@/tests/support/photos';
+import {
+  filesIn,
+  makeJpeg,
+  photoFields,
+  startUpload,
+  TUS_HEADERS,
+  uploader,
+} from '@/tests/support/photos';
 import { startTestServer } from '@/tests/support/server';
 
 const server = await startTestServer();
@@ -11,14 +17,8 @@ afterAll(server.close);
 const files = () => filesIn(server.settings.photoDir);
 const jpeg = await makeJpeg({ width: 640, height: 480 });
 
-async function signedIn(dairy?) {
-  const morning = await createMorning(server.database.pool, { dairy, stops: 1 });
-  const client = server.client(await server.mintToken(morning.driver.id));
-  return { ...morning, client, stopId: morning.stops[0].id };
-}
-
 test('a resumable upload carries on at another server, and only for its own driver', async () => {
-  const { client, dairy, stopId } = await signedIn();
+  const { client, dairy, stopId } = await uploader(server);
   const fields = photoFields(jpeg, { stopId });
   const created = await startUpload(client, fields.id, jpeg.length, jpeg.subarray(0, 1000));
   const path = created.headers.get('location')!;
@@ -28,7 +28,7 @@ test('a resumable upload carries on at another server, and only for its own driv
       'upload-offset': `${offset}`,
     });
 
-  const workmate = (await signedIn(dairy)).client;
+  const workmate = (await uploader(server, dairy)).client;
   expect((await workmate.request('HEAD', path, undefined, TUS_HEADERS)).status).toBe(404);
   expect((await patch(workmate, jpeg.length - 9)).status).toBe(404);
   expect((await patch(client, jpeg.length - 9)).status).toBe(409);
@@ -47,7 +47,7 @@ test('a resumable upload carries on at another server, and only for its own driv
 });
 
 test('one driver’s unfinished uploads cannot fill the disk', async () => {
-  const { client, driver } = await signedIn();
+  const { client, driver } = await uploader(server);
   for (let count = 0; count <= UNFINISHED_PER_DRIVER_MAX; count += 1)
     await startUpload(client, randomUUID(), 9);
   const kept = (await files()).filter(
@@ -57,7 +57,7 @@ test('one driver’s unfinished uploads cannot fill the disk', async () => {
 });
 
 test('removing a photo deletes what had arrived of it', async () => {
-  const { client } = await signedIn();
+  const { client } = await uploader(server);
   const id = randomUUID();
   await startUpload(client, id, jpeg.length, jpeg);
   await client.delete(`/photos/${id}`);
@@ -77,7 +77,7 @@ test.each([
   ['PATCH', { 'upload-offset': '0', 'upload-length': '5' }],
   ['PATCH', { 'upload-offset': '0', 'content-type': 'application/json' }],
 ])('%s with %j is refused as the sender’s fault', async (method, wrong) => {
-  const { client } = await signedIn();
+  const { client } = await uploader(server);
   const id = randomUUID();
   await startUpload(client, id, 9);
   const headers = {

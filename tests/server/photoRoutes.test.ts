@@ -2,8 +2,14 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
 import { PHOTO_BYTES_MAX } from '@/domain/photos/sizes';
-import { createMorning } from '@/tests/support/fixtures';
-import { filesIn, makeJpeg, photoFields, postPhoto, uploadPhoto } from '@/tests/support/photos';
+import {
+  filesIn,
+  makeJpeg,
+  photoFields,
+  postPhoto,
+  uploader,
+  uploadPhoto,
+} from '@/tests/support/photos';
 import { startTestServer } from '@/tests/support/server';
 import { issue, send } from '@/tests/support/serverRecords';
 
@@ -14,12 +20,6 @@ const { pool, rows } = server.database;
 const files = () => filesIn(server.settings.photoDir);
 const outcome = ({ status, body }) => [status, body.error ?? body.syncState];
 
-async function signedIn(dairy?) {
-  const morning = await createMorning(pool, { dairy, stops: 2, status: 'active' });
-  const client = server.client(await server.mintToken(morning.driver.id));
-  return { ...morning, client, stopId: morning.stops[0].id };
-}
-
 const jpeg = await makeJpeg({ width: 640, height: 480 });
 const hugeOnPaper = Buffer.from(jpeg);
 hugeOnPaper.writeUInt32BE(0xea60ea60, jpeg.indexOf(Buffer.from([0xff, 0xc0])) + 5);
@@ -29,7 +29,7 @@ describe.each([
   ['resumable', uploadPhoto],
 ])('a %s upload', (_, upload) => {
   test('is stored as sent, and a repeat gets the same ack', async () => {
-    const { client, stopId } = await signedIn();
+    const { client, stopId } = await uploader(server);
     const id = randomUUID();
     const { body: ack } = await upload(client, { id, stopId }, jpeg);
     expect(ack).toEqual({ id, syncState: 'synced', storagePath: expect.stringContaining(id) });
@@ -52,7 +52,7 @@ describe.each([
     ['too many bytes', async () => Buffer.concat([jpeg], PHOTO_BYTES_MAX + 1), 'photo_too_large'],
     ['60,000 pixels a side', async () => hugeOnPaper, 'photo_too_large'],
   ])('of %s is refused, and leaves nothing', async (_, make, error) => {
-    const { client, stopId } = await signedIn();
+    const { client, stopId } = await uploader(server);
     const before = await files();
     expect(outcome(await upload(client, { stopId }, await make()))).toEqual([422, error]);
     expect(await files()).toEqual(before);
@@ -60,7 +60,7 @@ describe.each([
   });
 
   test('with the wrong hash may be sent again', async () => {
-    const { client, stopId } = await signedIn();
+    const { client, stopId } = await uploader(server);
     const id = randomUUID();
     const sha256 = randomBytes(32).toString('hex');
     expect(outcome(await upload(client, { id, stopId, sha256 }))).toEqual([
@@ -71,7 +71,7 @@ describe.each([
   });
 
   test('that carries a location is stored upright without it', async () => {
-    const { client, stopId } = await signedIn();
+    const { client, stopId } = await uploader(server);
     const tagged = await sharp(jpeg)
       .withMetadata({ orientation: 6 })
       .withExifMerge({ IFD3: { GPSLatitudeRef: 'S', GPSLatitude: '37/1 48/1 0/1' } })
@@ -85,7 +85,7 @@ describe.each([
   });
 
   test('is held to three a stop when eight reach two servers at once', async () => {
-    const { client, stopId } = await signedIn();
+    const { client, stopId } = await uploader(server);
     const clients = [client, second.client(client.accessToken)];
     const before = await files();
     const answers = await Promise.all(
@@ -99,8 +99,8 @@ describe.each([
   });
 
   test('cannot name a workmate’s stop, problem, conversation or photo', async () => {
-    const owner = await signedIn();
-    const { client, stopId } = await signedIn(owner.dairy);
+    const owner = await uploader(server);
+    const { client, stopId } = await uploader(server, owner.dairy);
     const problem = issue(owner.stops[0]);
     await send(owner.client, problem);
     const [chat] = await rows('SELECT id FROM conversations WHERE driver_id = $1', [
@@ -124,7 +124,7 @@ describe.each([
   });
 
   test('cannot bring back a removed photo, whichever came first', async () => {
-    const { client, stopId } = await signedIn();
+    const { client, stopId } = await uploader(server);
     const before = await files();
     for (const id of [randomUUID(), (await upload(client, { stopId }, jpeg)).body.id]) {
       expect((await client.delete(`/photos/${id}`)).body).toEqual({ id, syncState: 'synced' });
@@ -136,7 +136,7 @@ describe.each([
   });
 
   test('needs one target, sound fields and an active driver', async () => {
-    const { client, driver, stopId } = await signedIn();
+    const { client, driver, stopId } = await uploader(server);
     const other = randomUUID();
     for (const fields of [
       {},
@@ -155,7 +155,7 @@ describe.each([
 });
 
 test('a form with no file is refused, and one cut short may be sent again', async () => {
-  const { client, stopId } = await signedIn();
+  const { client, stopId } = await uploader(server);
   expect(outcome(await client.post('/photos', photoFields(jpeg, { stopId })))).toEqual([
     422,
     'invalid_input',

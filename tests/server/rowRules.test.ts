@@ -1,5 +1,5 @@
 /**
- * Plain SQL under the request role, with no WHERE clause, on whatever tables the database has.
+ * Unfiltered queries as a driver, on whatever tables the database has.
  * A new table fails here until it has row rules and `workADay` gives it a row.
  */
 import { randomUUID } from 'node:crypto';

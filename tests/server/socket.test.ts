@@ -74,7 +74,7 @@ test('photoPath must name the sender’s own photo, taken for that conversation'
   expect(await savedBodies(pool, withDairy)).toEqual(['photo']);
 });
 
-test('a bad frame gets an error, and harms neither the socket nor the conversation', async () => {
+test('the socket and the conversation outlive each refused frame', async () => {
   const { line, withDairy } = await connectedDriver(server);
   const good = {
     type: 'message.send',

@@ -113,7 +113,7 @@ test('deactivation ends the sign-in with its reason, and keeps the queue', async
   await expect.poll(eventsOnServer).toHaveLength(1);
 });
 
-test('a second driver on the same phone neither sees nor sends the first one’s queue', async () => {
+test('on a shared phone, one driver’s queue stays hidden and unsent while another is signed in', async () => {
   const { phone, dairy, driver, eventsOnServer } = await withOneScanWaiting();
   const [waiting] = phone.unsynced;
   await expireSignIn(phone);

@@ -68,7 +68,7 @@ test('a run that the dairy cancelled meanwhile keeps its deliveries', async () =
   ]);
 });
 
-test('a keg goes load, deliver, collect, unload and load again', async () => {
+test('a keg makes a whole round trip from the dairy, and sets out on the next', async () => {
   const { phone, dairy, driver, run, stops, venues } = await signedIn();
   const later = await createRun(pool, driver, [{ venue: venues[0] }]);
   const [keg] = await createKegs(pool, dairy, 1, { state: 'at_dairy' });

@@ -7,7 +7,7 @@ import { today } from '@/tests/support/fixtures';
 
 const sortedIds = (rows) => rows.map(({ id }) => id).sort();
 
-/** Each is on the server once or is shown as rejected with a reason: never both, never neither. */
+/** The server has one copy of each, or else the phone says why not: never both, never neither. */
 async function nothingLostOrDoubled({ database: { rows }, settings }, { driver, phone, saw }) {
   const rejected = new Set(phone.unsynced.filter((item) => item.rejectReason).map(({ id }) => id));
   const kept = (...actions) =>

@@ -3,8 +3,10 @@ import { readdir, writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import sharp from 'sharp';
 import type { PhotoTarget } from '@/domain/photos/target';
+import { createMorning, type TestDairy } from './fixtures';
 import type { Phone } from './phone';
 import { sha256Of } from './photoDevice';
+import type { TestServer } from './server';
 import type { ServerClient } from './serverClient';
 
 export interface Picture {
@@ -62,6 +64,13 @@ export async function filesIn(folder: string) {
 
 /** Every driver's photo files, as `driverId/name`. */
 export const filesOn = (phone: Phone) => filesIn(join(phone.directory, 'documents'));
+
+/** A new driver at work, with an HTTP client and no phone. */
+export async function uploader(server: TestServer, dairy?: TestDairy) {
+  const morning = await createMorning(server.database.pool, { dairy, stops: 2, status: 'active' });
+  const client = server.client(await server.mintToken(morning.driver.id));
+  return { ...morning, client, stopId: morning.stops[0].id };
+}
 
 export function photoFields(bytes: Buffer, fields: object) {
   return {
