@@ -7,7 +7,7 @@ import type { CastDairy } from './cast';
 import { csvOf } from './csv';
 import { callsOf } from './rounds';
 
-export interface FleetKeg {
+interface FleetKeg {
   id: string;
   state: KegState;
   venueId: string | null;

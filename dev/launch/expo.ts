@@ -8,7 +8,7 @@ import { findFreePort } from './ports';
 import { proxyTo } from './proxy';
 import { LOOPBACK } from './settings';
 
-export interface Expo {
+interface Expo {
   /** Resolves once the app's bundle is built. */
   pages: Promise<Pages>;
   /** Rejects if Expo ends. */

@@ -11,7 +11,7 @@ export const GATE_TICK_MS = 100;
 const MAYBE_GONE_TICKS = 9;
 const SURELY_GONE_TICKS = 30;
 
-export interface LabelGate {
+interface LabelGate {
   tick(): void;
   /** Whether this read begins a new showing of the label. */
   admits(text: string): boolean;

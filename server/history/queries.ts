@@ -14,7 +14,7 @@ import { statement } from '@/server/db/statement';
 import { RUN_COLUMNS } from '@/server/work/rows';
 
 /** A page holds whole dates, so a run that finishes meanwhile can't shift the next page. */
-export const DATES_PER_PAGE = 14;
+const DATES_PER_PAGE = 14;
 
 const kegsMoved = (kind: string): string => `(
   SELECT count(*) FROM keg_events e

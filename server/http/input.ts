@@ -6,7 +6,7 @@ import { ApiError } from './apiError';
 
 /** Holds a full batch of records, each with the longest note. */
 export const JSON_BYTES_MAX = 1024 * 1024;
-export const JSON_DEPTH_MAX = 16;
+const JSON_DEPTH_MAX = 16;
 
 /** For a route with an `:id`. */
 export const idParamSchema = z.object({ id: idField });

@@ -29,7 +29,7 @@ const tripSchema = z.object({
   trip: z.object({ units: z.literal('kilometers'), legs: z.tuple([legSchema]) }),
 });
 
-export type Drive = Pick<Route, 'polyline' | 'turns' | 'distanceMetres' | 'durationSeconds'>;
+type Drive = Pick<Route, 'polyline' | 'turns' | 'distanceMetres' | 'durationSeconds'>;
 
 /** Gives null if there is no way by road. Throws if the router is down, slow or makes no sense. */
 export async function findDrive(

@@ -22,7 +22,7 @@ export interface NewDriver {
 }
 
 /** What is left out stays as it is, and null removes it. */
-export type DriverChanges = Partial<Pick<NewDriver, 'displayName' | 'avatarUrl' | 'vehicleRego'>>;
+type DriverChanges = Partial<Pick<NewDriver, 'displayName' | 'avatarUrl' | 'vehicleRego'>>;
 
 export async function addDairy(
   db: Queryable,

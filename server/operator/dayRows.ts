@@ -2,7 +2,7 @@
 import type { IssueType, KegEventKind, RunStatus, StopStatus } from '@/domain/model';
 import type { WorkAction } from '@/domain/work/records';
 
-export interface AtStop {
+interface AtStop {
   /** Tells a cancelled run from its replacement of the same name. */
   runId: string;
   run: string;

@@ -23,7 +23,7 @@ export interface Correction {
 }
 
 /** A scan or a correction, with where it left the keg. */
-export interface KegMove extends KegWhereabouts {
+interface KegMove extends KegWhereabouts {
   at: string;
   kind: KegEventKind | 'correction';
   fromState: KegState;

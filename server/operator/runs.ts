@@ -7,7 +7,7 @@ import { OperatorError, quoted } from './errors';
 import { byName, nameKey } from './names';
 import { dateInWords } from './wording';
 
-export interface CancelledRun {
+interface CancelledRun {
   name: string;
   /** The status that it had until now. */
   was: RunStatus;

@@ -7,7 +7,7 @@ const keyOf = (conversationId: string): string => `thread:${conversationId}`;
 
 export type ThreadMap = ReadonlyMap<string, Thread>;
 
-export interface ThreadCache {
+interface ThreadCache {
   /** Call this first. */
   read(): Promise<ThreadMap>;
   /** Writes those that have changed, and deletes those that are left out. */

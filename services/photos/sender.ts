@@ -13,7 +13,7 @@ import { transferRest } from './tusTransfer';
 
 const PROGRESS_STEPS = 20;
 
-export interface Sender {
+interface Sender {
   /** A step for a retry loop. */
   sendNext(): Promise<boolean>;
   /** Cuts short the upload under way: any, or only this photo's. */

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createRetryLoop } from '@/services/outbox/retryLoop';
 import type { Cache } from './cache';
 
-export interface SavedStore<State> extends StoreApi<State> {
+interface SavedStore<State> extends StoreApi<State> {
   /** Saves the last change, and none after it. */
   close(): Promise<void>;
 }

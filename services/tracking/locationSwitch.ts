@@ -5,7 +5,7 @@ import type { LocationDevice } from '@/services/device/location';
 import type { Device } from '@/services/device/types';
 import type { Readable } from '@/services/store';
 
-export interface LocationSwitch {
+interface LocationSwitch {
   status: Readable<TrackingStatus>;
   /** Turns the phone's updates on or off, by what is wanted and allowed now. It never rejects. */
   align(): Promise<TrackingStatus>;

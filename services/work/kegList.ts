@@ -4,7 +4,7 @@ import type { ListedKeg } from '@/domain/model';
 import type { Snapshot } from '@/domain/work/snapshot';
 import type { Queryable } from '@/services/storage/database';
 
-export interface KegList {
+interface KegList {
   withIds(ids: string[], within?: Queryable): Promise<ListedKeg[]>;
   /** The kegs whose codes differ from `text` at most in case, spaces and hyphens. */
   resembling(text: string): Promise<ListedKeg[]>;

@@ -3,7 +3,7 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import pg from 'pg';
 import { connectionConfig } from '@/server/db/pool';
 
-export interface DatabaseProxy {
+interface DatabaseProxy {
   /** The same database, reached through the proxy. */
   url: string;
   /** Drops every connection, and each new one until `restore`. */

@@ -9,7 +9,7 @@ import { sha256Of } from './photoDevice';
 import type { TestServer } from './server';
 import type { ServerClient } from './serverClient';
 
-export interface Picture {
+interface Picture {
   seed?: string | number;
   width?: number;
   height?: number;

@@ -34,7 +34,7 @@ export interface TestServer {
   close: () => Promise<void>;
 }
 
-export type TestServerOptions = Partial<Settings> & { database?: TestDatabase };
+type TestServerOptions = Partial<Settings> & { database?: TestDatabase };
 
 /** The real server, in this process, on a free port and by default on a database of its own. */
 export async function startTestServer({

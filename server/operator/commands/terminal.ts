@@ -8,7 +8,7 @@ const PADDED_MAX_WIDTH = 48;
 export type Cell = string | number | null;
 export type Columns<Row> = Record<string, (row: Row) => Cell>;
 
-export function printable(text: string): string {
+function printable(text: string): string {
   return text.replace(LINE_BREAKS, ' ').replace(CONTROLS, '\ufffd');
 }
 

@@ -16,7 +16,7 @@ const EMPTY_ROW = /^[,;|\t ]+$/gm;
 export type Csv = string | Uint8Array;
 export type CsvRow = Place & { cells: string[] };
 
-export interface CsvRows {
+interface CsvRows {
   rows: CsvRow[];
   /** The first row with a quote mark that is never closed. Nothing from there on can be trusted. */
   openQuote?: Place;

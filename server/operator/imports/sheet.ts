@@ -13,7 +13,7 @@ const TOTAL_LABEL =
   /^((grand |sub-? ?)?totals?( (kegs|litres|venues|stops|runs|rows))?|sum|count|.+ total):?( ?\d+( \w+)?)?$/i;
 const TOTAL_FIGURE = /^(-?[\d.,]+( ?(l|litres|kegs|venues|stops))?)?$/i;
 
-export interface Column<Value> extends Heading {
+interface Column<Value> extends Heading {
   read: (text: string) => Value;
 }
 
