@@ -16,7 +16,7 @@ import { issue, send } from '@/tests/support/serverRecords';
 const server = await startTestServer();
 const second = await server.startSecond();
 afterAll(server.close);
-const { pool, rows } = server.database;
+const { rows } = server.database;
 const files = () => filesIn(server.settings.photoDir);
 const outcome = ({ status, body }) => [status, body.error ?? body.syncState];
 
