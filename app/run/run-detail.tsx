@@ -6,6 +6,7 @@ import { RunOverview } from '@/components/run/RunOverview';
 import { StopCard } from '@/components/run/StopCard';
 import { VanTally } from '@/components/run/VanTally';
 import { Banner } from '@/components/ui/Banner';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { isOver, isUnderWay } from '@/domain/work/runRules';
 import { useNow } from '@/hooks/useNow';
@@ -65,34 +66,37 @@ export function RunDetailScreen({ route, navigation }: ScreenProps<'RunDetail'>)
         )}
         <RunOverview run={run} />
         <VanTally van={van} onScan={isOver(run.status) ? undefined : scan} />
-        {run.stops.map((stop) => (
-          <View
-            key={stop.id}
-            ref={stop.id === scrollTarget ? targetRef : undefined}
-            collapsable={false}
-          >
-            <StopCard
-              stop={stop}
-              runStatus={run.status}
-              isNext={stop.id === next?.id}
-              now={now}
-              onOpen={() => navigation.navigate('Stop', { stopId: stop.id })}
-              onLogOverdue={() =>
-                navigation.navigate('LogProblem', { stopId: stop.id, type: 'overdue' })
-              }
+        {/* Any of these can come under the thumb that tapped Complete stop. */}
+        <DoubleTapGuard>
+          {run.stops.map((stop) => (
+            <View
+              key={stop.id}
+              ref={stop.id === scrollTarget ? targetRef : undefined}
+              collapsable={false}
+            >
+              <StopCard
+                stop={stop}
+                runStatus={run.status}
+                isNext={stop.id === next?.id}
+                now={now}
+                onOpen={() => navigation.navigate('Stop', { stopId: stop.id })}
+                onLogOverdue={() =>
+                  navigation.navigate('LogProblem', { stopId: stop.id, type: 'overdue' })
+                }
+              />
+            </View>
+          ))}
+          {run.stops.length === 0 && (
+            <EmptyState
+              icon="storefront"
+              title="This run has no stops"
+              message="Message the dairy if you expected some."
             />
-          </View>
-        ))}
-        {run.stops.length === 0 && (
-          <EmptyState
-            icon="storefront"
-            title="This run has no stops"
-            message="Message the dairy if you expected some."
-          />
-        )}
-        {run.status === 'active' && next && (
-          <FinishRunButton run={run} onFinish={() => act('finish')} />
-        )}
+          )}
+          {run.status === 'active' && next && (
+            <FinishRunButton run={run} onFinish={() => act('finish')} />
+          )}
+        </DoubleTapGuard>
       </View>
       <RunRefusalDialog controls={controls} />
     </Screen>

@@ -4,6 +4,7 @@ import { timeWindow } from '@/components/format';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { useGuardedPress } from '@/components/ui/DoubleTapGuard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { RunStatus } from '@/domain/model';
@@ -37,13 +38,14 @@ export function StopCard({
   onOpen,
   onLogOverdue,
 }: StopCardProps): ReactElement {
+  const open = useGuardedPress(onOpen);
   const overdue = isOverdueOn(runStatus, stop, now);
   const warning = warningFor(stop);
   const calmTone = isNext ? 'primary' : 'neutral';
 
   return (
     <Card tone={overdue ? 'bad' : calmTone} className="gap-3">
-      <Pressable role="button" onPress={onOpen} className="-m-4 gap-2 p-4 active:opacity-60">
+      <Pressable role="button" {...open} className="-m-4 gap-2 p-4 active:opacity-60">
         <View className="flex-row items-center gap-3">
           <Avatar name={stop.venue.name} url={stop.venue.avatarUrl} />
           <View className="flex-1">
