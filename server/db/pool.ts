@@ -33,7 +33,7 @@ export function connectionConfig(databaseUrl: string): pg.ClientConfig {
 export function openPool(databaseUrl: string, config: pg.PoolConfig = {}): pg.Pool {
   const pool = new pg.Pool({ ...connectionConfig(databaseUrl), pipeline: true, ...config });
   // A lost connection fails its queries and leaves the pool. Unheard, it would end the process.
-  const ignore = () => {};
+  const ignore = (): void => {};
   pool.on('error', ignore);
   pool.on('connect', (client) => client.on('error', ignore));
   return pool;

@@ -1,12 +1,12 @@
 import { Router } from 'express';
 import { statusOf } from '@/domain/errors';
-import { RECORD_ROUTES, syncRequestSchema } from '@/domain/work/records';
+import { RECORD_ROUTES, syncRequestSchema, type Outcome } from '@/domain/work/records';
 import { driverIdOf } from '@/server/auth/authenticate';
 import type { Dependencies, Feature } from '@/server/feature';
 import { parseInput } from '@/server/http/input';
 import { settle, type Verdict } from './settle';
 
-function outcomeOf({ id, refusal }: Verdict) {
+function outcomeOf({ id, refusal }: Verdict): Pick<Outcome, 'id' | 'syncState'> {
   return refusal ? { id, syncState: 'rejected', ...refusal } : { id, syncState: 'synced' };
 }
 

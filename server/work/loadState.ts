@@ -18,7 +18,7 @@ import {
 const RUNS_NAMED = `SELECT unnest($1::uuid[])
   UNION ALL SELECT run_id FROM stops WHERE id = ANY ($2)
   UNION ALL SELECT run_id FROM keg_events WHERE id = ANY ($3)`;
-const kegsNamed = (kegs: string, events: string) =>
+const kegsNamed = (kegs: string, events: string): string =>
   `SELECT unnest(${kegs}::uuid[]) UNION ALL SELECT keg_id FROM keg_events WHERE id = ANY (${events})`;
 
 // Runs are locked too, or a Start could write over the dairy's cancellation.

@@ -51,12 +51,15 @@ const insertNotices = statement(`
 
 /** Writes a batch's changes in at most seven statements, however long the batch is. */
 export async function saveChanges(db: Queryable, changes: Changes[]): Promise<void> {
-  const all = <Kind extends keyof Changes>(kind: Kind) =>
-    changes.map((change) => change[kind]).filter((row) => row !== undefined);
+  const all = <Kind extends keyof Changes>(kind: Kind): NonNullable<Changes[Kind]>[] =>
+    changes.map((change) => change[kind]).filter((row) => row != null);
 
-  const insert = (write: Statement<never>, rows: unknown[]) =>
+  const insert = (write: Statement<never>, rows: unknown[]): Promise<unknown> | false =>
     rows.length > 0 && write(db, JSON.stringify(rows));
-  const update = (write: Statement<never>, versions: { id: string }[]) => {
+  const update = (
+    write: Statement<never>,
+    versions: { id: string }[],
+  ): Promise<unknown> | false => {
     const latest = byId(versions);
     return latest.size > 0 && write(db, JSON.stringify([...latest.values()]), [...latest.keys()]);
   };

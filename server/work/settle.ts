@@ -18,6 +18,12 @@ export interface Verdict {
   refusal: Refusal | null;
 }
 
+interface Judgement {
+  refusals: Map<WorkRecord, Refusal | null>;
+  changes: Changes[];
+  entries: NewEntry[];
+}
+
 const sentIdSchema = z.object({ id: z.string().max(64) });
 
 // Every statement that follows looks rows up by key, so one plan suits all batches.
@@ -30,7 +36,7 @@ export async function settle(pool: Pool, driverId: string, inputs: unknown[]): P
   const parsed = inputs.map((input) => workRecordSchema.safeParse(input));
   const records = parsed.filter((result) => result.success).map(({ data }) => data);
 
-  const attempt = (whoseIds: 'own' | 'anyone') =>
+  const attempt = (whoseIds: 'own' | 'anyone'): Promise<Judgement['refusals']> =>
     asDriver(pool, driverId, async (db) => {
       const [, ledger, state] = await Promise.all([
         lockDriver(db, driverId),
@@ -57,7 +63,7 @@ export async function settle(pool: Pool, driverId: string, inputs: unknown[]): P
   }));
 }
 
-function judge(records: WorkRecord[], state: WorkState, ledger: Map<string, Entry>) {
+function judge(records: WorkRecord[], state: WorkState, ledger: Map<string, Entry>): Judgement {
   const now = new Date().toISOString();
   const refusals = new Map<WorkRecord, Refusal | null>();
   const changes: Changes[] = [];
