@@ -57,7 +57,7 @@ function LaunchGate({ launching }: { launching: Launch }): ReactElement | null {
     return (
       <FailureScreen
         title="Kegaroo can’t open its storage"
-        message="If Kegaroo is open in another window, close that one. If your phone is full, free some space. Your saved work has not been touched."
+        message="If Kegaroo is open in another window, close that one. If your phone is full, free some space. Otherwise, update Kegaroo. Your saved work has not been touched."
         onRetry={() => void reloadAppAsync()}
       />
     );
